@@ -1,0 +1,1 @@
+"""Draws and encodes the routine videos and thumbnails. See docs/videos.md."""

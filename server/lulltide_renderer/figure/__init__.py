@@ -1,0 +1,1 @@
+"""The illustrated figure: a skeleton in `pose`, and the outlines that follow it."""
