@@ -12,8 +12,8 @@ CATALOG_QUERY = select(RoutineRecord.__table__).order_by("sort_index")
 
 
 def list_routines(media_base_url: str) -> list[schemas.Routine]:
-    # Plain rows on a connection: an ORM session adds 70% to the time of this query.
-    with db.engine.connect() as connection:
+    # An ORM session, BEGIN and ROLLBACK would add about 70% to the time of this one query.
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         rows = connection.execute(CATALOG_QUERY).all()
     return [
         schemas.Routine(
