@@ -13,7 +13,7 @@ worker_class = "gthread"
 threads = 32
 control_socket_disable = True
 
-# Method, path, status, bytes and milliseconds: nothing that identifies a client.
+# Time, request line, status, bytes and milliseconds: nothing that identifies a client.
 accesslog = "-"
-access_log_format = "%(t)s %(m)s %(U)s %(s)s %(B)s %(M)sms"
+access_log_format = "%(t)s %(r)s %(s)s %(B)s %(M)sms"
 logging.getLogger("gunicorn.error").addFilter(remove_gunicorn_client_address)

@@ -78,7 +78,7 @@ def test_gunicorn_logs_requests_without_client_addresses(start_gunicorn, log_pat
         send_malformed_request(port)
 
     log_text = log_path.read_text().replace(f"Listening at: http://{HOST}", "")
-    assert "GET /routines 200" in log_text
+    assert "GET /routines HTTP/1.1 200" in log_text
     assert "Invalid request" in log_text
     assert HOST not in log_text
     assert "192.0.2.7" not in log_text
