@@ -1,0 +1,4 @@
+import { INITIAL_SCHEMA } from './001-initial-schema';
+
+/** Append-only: `PRAGMA user_version` is the number of migrations applied. See docs/architecture.md. */
+export const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];

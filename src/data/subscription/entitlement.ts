@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { instantSchema } from '../field-schemas';
+
+const ENTITLEMENT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+
+export const entitlementSchema = z.object({ active: z.boolean(), checkedAt: instantSchema });
+
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+/** An entitlement holds for seven days after `checkedAt`, and not at all if `checkedAt` is in the future. */
+export function isEntitlementValid(entitlement: Entitlement | null, now: Date): boolean {
+  if (!entitlement?.active) return false;
+  const ageMs = now.getTime() - Date.parse(entitlement.checkedAt);
+  return ageMs >= 0 && ageMs <= ENTITLEMENT_LIFETIME_MS;
+}
