@@ -1,0 +1,28 @@
+import type { Entitlement } from '@/data/subscription/entitlement';
+
+export interface Plan {
+  id: string;
+  period: 'month' | 'year';
+  /** Formatted by the store, in the user's currency. */
+  price: string;
+}
+
+/** Every method rejects when the store is unreachable or the request fails. */
+export interface Billing {
+  getPlans(): Promise<Plan[]>;
+  purchasePlan(planId: string): Promise<Entitlement | 'cancelled'>;
+  restorePurchases(): Promise<Entitlement>;
+  getEntitlement(): Promise<Entitlement>;
+}
+
+function rejectAsUnavailable(): Promise<never> {
+  return Promise.reject(new Error('Billing has no store adapter'));
+}
+
+/** The app links no billing library, so the store is always unavailable in a release. */
+export const unavailableBilling: Billing = {
+  getPlans: rejectAsUnavailable,
+  purchasePlan: rejectAsUnavailable,
+  restorePurchases: rejectAsUnavailable,
+  getEntitlement: rejectAsUnavailable,
+};

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import type { Day } from '@/data/dates/days';
+import { readClock, type Now } from '@/data/dates/local-time';
+import { useOnForeground } from './app-lifecycle';
+import { defineStore } from './define-store';
+
+const MINUTE_MS = 60_000;
+
+interface NowState {
+  now: Now;
+  refreshNow: () => void;
+}
+
+const useNowStore = defineStore<NowState>(({ clock }) => (set) => ({
+  now: readClock(clock),
+  refreshNow: () => set({ now: readClock(clock) }),
+}));
+
+/** Re-renders every minute. Prefer `useToday` where the day is enough. */
+export function useNow(): Now {
+  return useNowStore((state) => state.now);
+}
+
+export function useToday(): Day {
+  return useNowStore((state) => state.now.today);
+}
+
+/** Reads the clock at the start of each minute, which includes midnight, and on return to the foreground. */
+export function useClockUpdates(): void {
+  const now = useNow();
+  const refreshNow = useNowStore((state) => state.refreshNow);
+  useOnForeground(refreshNow);
+  useEffect(() => {
+    const timeout = setTimeout(refreshNow, MINUTE_MS - (Date.parse(now.instant) % MINUTE_MS));
+    return () => clearTimeout(timeout);
+  }, [now, refreshNow]);
+}

@@ -1,0 +1,49 @@
+import { keepPreviousData, useQuery, useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useId } from 'react';
+import type { SqlTask } from '@/data/database/database';
+import { useDatabase } from './database';
+
+/** The first element of the key of every query that a write invalidates. */
+export const DATABASE_QUERY_SCOPE = 'database';
+
+/**
+ * Runs `task` now and after every write. `key` must name the query and hold every value that `task`
+ * uses. When `key` changes, the previous data stays on screen until the new data has loaded.
+ */
+export function useDatabaseQuery<Result>(key: QueryKey, task: SqlTask<Result>): UseQueryResult<Result> {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: [DATABASE_QUERY_SCOPE, ...key],
+    queryFn: () => database.read(task),
+    placeholderData: keepPreviousData,
+    meta: { reportsErrors: true },
+  });
+}
+
+/** Runs `task` once per mount, for an editor's initial values. Later writes do not change the result. */
+export function useDatabaseSnapshot<Result>(key: QueryKey, task: SqlTask<Result>): UseQueryResult<Result> {
+  const database = useDatabase();
+  const mountId = useId();
+  return useQuery({
+    queryKey: ['snapshot', mountId, ...key],
+    queryFn: () => database.read(task),
+    gcTime: 0,
+    meta: { reportsErrors: true },
+  });
+}
+
+/** After each write, reloads the open queries and drops the closed ones, so no screen shows stale data. */
+export function useQueryInvalidation(): void {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      database.subscribeToWrites(() => {
+        const queryKey = [DATABASE_QUERY_SCOPE];
+        queryClient.removeQueries({ queryKey, type: 'inactive' });
+        // A query on its first load is not restarted by invalidation, and may have read before the write.
+        void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+      }),
+    [database, queryClient],
+  );
+}
