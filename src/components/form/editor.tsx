@@ -1,0 +1,144 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import {
+  FormProvider,
+  useForm,
+  useFormContext,
+  useFormState,
+  type DefaultValues,
+  type FieldValues,
+} from 'react-hook-form';
+import { RECORD_ERROR_KEY, ValidationError } from '@/data/validation';
+import { useAction } from '@/store/actions';
+import { useConfirm } from '@/store/confirmation';
+import { useServices } from '@/store/services';
+import { Button } from '../ui/button';
+import { Header } from '../ui/header';
+import { Screen } from '../ui/screen';
+import { useCloseScreen } from '../ui/use-close-screen';
+import { FieldError } from './field-error';
+
+const SAVE_FAILED_MESSAGE =
+  'That didn’t save. Your changes are still here. Check your phone’s free space and try again.';
+
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard your changes?',
+  message: 'What you entered here hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+interface EditorProps<Draft> {
+  title: string;
+  subtitle?: string;
+  initialDraft: Draft;
+  saveLabel: string;
+  /** Rejects with a `ValidationError`, keyed by the draft's field names, to show messages beside fields. */
+  onSave: (draft: Draft) => Promise<unknown>;
+  /** Replaces closing the screen after a save. */
+  onSaved?: () => void;
+  /** Present for a stored record. `noun` completes "Delete this …?". */
+  deletion?: { noun: string; message: string; onDelete: () => Promise<unknown> };
+  /** The fields, which bind to the draft through `useField`. */
+  children: ReactNode;
+}
+
+type Outcome = 'saved' | 'deleted';
+
+/** Asks before unsaved changes are discarded, and leaves the screen once `outcome` is set. */
+function ExitGuard({ outcome, onSaved }: { outcome: Outcome | null; onSaved?: () => void }): ReactNode {
+  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
+  const confirm = useConfirm();
+  const { isDirty } = useFormState();
+
+  usePreventRemove(isDirty && outcome === null, ({ data }) => {
+    void confirm(DISCARD_CONFIRMATION).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  // Navigating from an effect lets usePreventRemove see the outcome first.
+  const leaveScreen = useEffectEvent(() => (outcome === 'saved' && onSaved ? onSaved() : closeScreen()));
+  useEffect(() => {
+    if (outcome) leaveScreen();
+  }, [outcome]);
+  return null;
+}
+
+/** Shows a message that belongs to no single field, until the draft changes. */
+function RecordError(): ReactNode {
+  const { subscribe, clearErrors } = useFormContext();
+  const message = useFormState().errors.root?.message;
+  useEffect(() => {
+    if (message) return subscribe({ formState: { values: true }, callback: () => clearErrors(RECORD_ERROR_KEY) });
+  }, [message, subscribe, clearErrors]);
+  return <FieldError message={message} />;
+}
+
+/** The frame of every editor: it holds the draft, saves it once, and confirms discarding and deleting. */
+export function Editor<Draft extends FieldValues>({
+  title,
+  subtitle,
+  initialDraft,
+  saveLabel,
+  onSave,
+  onSaved,
+  deletion,
+  children,
+}: EditorProps<Draft>): ReactNode {
+  const { haptics } = useServices();
+  const confirm = useConfirm();
+  const form = useForm<FieldValues>({
+    defaultValues: initialDraft as DefaultValues<FieldValues>,
+    shouldFocusError: false,
+  });
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+
+  async function saveDraft(draft: FieldValues): Promise<void> {
+    try {
+      await onSave(draft as Draft);
+    } catch (error) {
+      if (!(error instanceof ValidationError)) throw error;
+      for (const [name, message] of Object.entries(error.fieldErrors)) form.setError(name, { message });
+      return;
+    }
+    haptics.playSuccess();
+    setOutcome('saved');
+  }
+
+  const saving = useAction(async () => {
+    if (outcome) return;
+    form.clearErrors();
+    await form.handleSubmit(saveDraft)();
+  }, SAVE_FAILED_MESSAGE);
+
+  const deleting = useAction(async () => {
+    if (!deletion || outcome) return;
+    const title = `Delete this ${deletion.noun}?`;
+    if (!(await confirm({ title, message: deletion.message, confirmLabel: 'Delete', isDestructive: true }))) return;
+    await deletion.onDelete();
+    setOutcome('deleted');
+  }, 'That wasn’t deleted. Please try again.');
+
+  return (
+    <FormProvider {...form}>
+      <ExitGuard outcome={outcome} onSaved={onSaved} />
+      <Screen
+        header={<Header leading="close" title={title} subtitle={subtitle} />}
+        footer={
+          <>
+            <RecordError />
+            <Button label={saveLabel} onPress={saving.run} />
+          </>
+        }
+      >
+        {children}
+        {deletion && (
+          <Button label={`Delete ${deletion.noun}`} variant="text" tone="danger" icon={Trash} onPress={deleting.run} />
+        )}
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADII, SPACING } from '@/constants/theme';
+import { Text } from '../ui/text';
+import { createThemedStyles } from '../ui/theme';
+import { SunriseArtwork } from './sunrise-artwork';
+
+const STEP_NUMBERS = [1, 2, 3];
+const ARTWORK_HEIGHT_RATIO = 0.3;
+
+interface OnboardingStepProps {
+  stepNumber: number;
+  title: string;
+  introduction: string;
+  buttons: ReactNode;
+  children: ReactNode;
+}
+
+export function OnboardingStep({ stepNumber, title, introduction, buttons, children }: OnboardingStepProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return (
+    // The buttons scroll with the text, so the disclaimer cannot be accepted before it has been on screen.
+    <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.scrollContent}>
+      <SunriseArtwork height={Math.min(300, height * ARTWORK_HEIGHT_RATIO + insets.top)} />
+      <View style={styles.content}>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        <Text color="textSecondary">{introduction}</Text>
+        {children}
+      </View>
+      <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.lg }]}>
+        <View accessible role="img" aria-label={`Step ${stepNumber} of ${STEP_NUMBERS.length}`} style={styles.dots}>
+          {STEP_NUMBERS.map((number) => (
+            <View key={number} style={[styles.dot, number === stepNumber && styles.currentDot]} />
+          ))}
+        </View>
+        {buttons}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { backgroundColor: colors.background },
+  scrollContent: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.xl },
+  footer: { gap: SPACING.xs, paddingHorizontal: SPACING.xl },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginBottom: SPACING.sm },
+  dot: { width: 6, height: 6, borderRadius: RADII.full, backgroundColor: colors.border },
+  currentDot: { width: 20, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,90 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADII, SPACING } from '@/constants/theme';
+import { IconButton } from '../ui/icon-button';
+import { Text } from '../ui/text';
+import { createThemedStyles } from '../ui/theme';
+import { useBackHandler } from '../ui/use-back-handler';
+import { Portal } from './portal';
+import { useSwipeToDismiss } from './use-swipe-to-dismiss';
+
+const ENTER_DURATION_MS = 220;
+
+interface SheetProps {
+  title: string;
+  /** Called by the close button, the backdrop, a downward swipe and Android's back button. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+function SheetLayer({ title, onDismiss, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { gesture, dragStyle } = useSwipeToDismiss(onDismiss);
+  useBackHandler(onDismiss);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onDismiss} style={styles.layer}>
+      <Animated.View entering={FadeIn.duration(ENTER_DURATION_MS)} style={[StyleSheet.absoluteFill, styles.scrim]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.layer} />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={[styles.anchor, { paddingTop: insets.top + SPACING.xl }]}>
+        <Animated.View entering={SlideInDown.duration(ENTER_DURATION_MS)} style={styles.shrink}>
+          <Animated.View style={[styles.sheet, dragStyle]}>
+            <GestureDetector gesture={gesture}>
+              <View collapsable={false} style={styles.header}>
+                <Text variant="heading" role="heading" style={styles.layer}>
+                  {title}
+                </Text>
+                <IconButton icon={X} label="Close" onPress={onDismiss} />
+              </View>
+            </GestureDetector>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** A bottom sheet that is open while mounted. Keep the state of its text fields inside `children`. */
+export function Sheet(props: SheetProps): ReactNode {
+  return (
+    <Portal>
+      <SheetLayer {...props} />
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  layer: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+  anchor: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  shrink: { flexShrink: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+    backgroundColor: colors.background,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
+}));

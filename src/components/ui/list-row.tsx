@@ -1,0 +1,81 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SIZES, SPACING, type Tone } from '@/constants/theme';
+import { Icon, type IconSource } from './icon';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** A short current value, shown at the end of the row. */
+  value?: string;
+  icon?: IconSource;
+  /** With a tone, the icon sits on a tile and the title is bold. */
+  tone?: Tone;
+  isDestructive?: boolean;
+  /** Makes the whole row a button with a chevron. */
+  onPress?: () => void;
+  /** A control at the end of a row that has no `onPress`. It wraps below the text when space is short. */
+  control?: ReactNode;
+  /** More lines under the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  isDestructive,
+  onPress,
+  control,
+  children,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {icon && tone && <IconTile icon={icon} tone={tone} />}
+      {icon && !tone && <Icon source={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant={tone ? 'bodyStrong' : 'body'} color={isDestructive ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+          {children}
+        </View>
+        {value !== undefined && <Text variant="secondary">{value}</Text>}
+        {control}
+      </View>
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+      <Icon source={ChevronRight} color="control" size={SIZES.iconSmall} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+});
