@@ -1,0 +1,5 @@
+import type { Printer } from '@/api/device/printer';
+
+export function createBrowserPrinter(): Printer {
+  return { printToPdf: async (html) => URL.createObjectURL(new Blob([html], { type: 'text/html' })) };
+}

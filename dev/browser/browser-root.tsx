@@ -1,0 +1,49 @@
+import type { CSSProperties, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { DevelopmentApp } from '../development-app';
+import { listOptions, type Option } from '../stand-ins/option';
+import { createAutomation } from './automation';
+import { createBrowserServices } from './browser-services';
+import { DeveloperMenu } from './developer-menu';
+
+const MIN_WIDE_WINDOW_WIDTH = 740;
+
+const FILL_STYLE: CSSProperties = { display: 'flex', flex: 1, minWidth: 0 };
+const DESK_STYLE: CSSProperties = {
+  ...FILL_STYLE,
+  alignItems: 'center',
+  justifyContent: 'center',
+  gap: 32,
+  background: '#DDD6CB',
+};
+const PHONE_STYLE: CSSProperties = {
+  display: 'flex',
+  width: 390,
+  height: 'min(844px, 100%)',
+  borderRadius: 32,
+  overflow: 'hidden',
+};
+
+function persistOption(option: Option): void {
+  const key = `option:${option.label}`;
+  const storedValue = localStorage.getItem(key);
+  if (storedValue !== null && option.values.includes(storedValue)) option.set(storedValue);
+  option.store.subscribe((value) => localStorage.setItem(key, value));
+}
+
+const services = createBrowserServices();
+listOptions(services).forEach(persistOption);
+Object.assign(window, { automation: createAutomation(services) });
+
+/** A wide window holds the app to phone width, with the developer menu beside it. */
+export function BrowserRoot(): ReactNode {
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+  return (
+    <div style={isWide ? DESK_STYLE : FILL_STYLE}>
+      <div style={isWide ? PHONE_STYLE : FILL_STYLE}>
+        <DevelopmentApp services={services} />
+      </div>
+      {isWide && <DeveloperMenu services={services} />}
+    </div>
+  );
+}

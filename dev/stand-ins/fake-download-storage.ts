@@ -1,0 +1,5 @@
+import type { DownloadStorage } from '@/api/device/download-storage';
+
+export function createFakeDownloadStorage(): DownloadStorage {
+  return { getAvailableBytes: () => Infinity, deleteAllFiles: () => undefined };
+}

@@ -1,0 +1,5 @@
+import type { FileStorage } from '@/api/device/file-storage';
+
+export function createFakeFileStorage(): FileStorage {
+  return { writeExport: (fileName) => fileName };
+}

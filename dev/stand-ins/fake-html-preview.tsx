@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+import type { HtmlPreviewProps } from '@/api/device/html-preview';
+
+export function FakeHtmlPreview({ html }: HtmlPreviewProps): ReactNode {
+  return <Text testID="html-preview">{html}</Text>;
+}

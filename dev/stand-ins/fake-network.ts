@@ -1,0 +1,5 @@
+import type { Network } from '@/api/device/network';
+
+export function createFakeNetwork(): Network {
+  return { subscribe: () => () => undefined };
+}

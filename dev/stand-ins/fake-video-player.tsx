@@ -1,0 +1,5 @@
+import type { VideoPlayer } from '@/api/device/video-player';
+
+export function createFakeVideoPlayer(): VideoPlayer {
+  return { release: () => undefined };
+}

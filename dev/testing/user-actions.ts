@@ -1,0 +1,72 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import type { AppStateStatus } from 'react-native';
+import { toInstant } from '@/data/dates/local-time';
+import type { FakeServices } from './fake-services';
+import { settleApp } from './launch-app';
+import { TODAY } from './records';
+
+type Name = string | RegExp;
+type ControlRole = 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
+
+export async function pressControl(role: ControlRole, name: Name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settleApp();
+}
+
+export function pressButton(name: Name) {
+  return pressControl('button', name);
+}
+
+export function openTab(name: string) {
+  return pressControl('tab', name);
+}
+
+/** Presses twice before anything re-renders. */
+export async function pressButtonTwice(name: Name) {
+  const button = await screen.findByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await settleApp();
+}
+
+export async function typeText(label: Name, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await settleApp();
+}
+
+export async function setRating(label: string, value: number) {
+  fireEvent(await screen.findByTestId(`slider-${label}`, { includeHiddenElements: true }), 'slidingComplete', value);
+  await settleApp();
+}
+
+async function pickInstant({ dateTimePicker }: FakeServices, label: string, instant: Date) {
+  await pressButton(new RegExp(`^${label}, `));
+  if (dateTimePicker.presentation === 'dialog') {
+    dateTimePicker.getOpenDialog()?.resolve(instant);
+    return settleApp();
+  }
+  fireEvent.changeText(screen.getByTestId('inline-picker'), instant.toISOString());
+  await pressButton('Done');
+}
+
+/** Picks `day` in the `DateRow` named `label`. */
+export function pickDay(services: FakeServices, label: string, day: string) {
+  return pickInstant(services, label, toInstant(`${day}T12:00`, services.clock.getTimeZone()));
+}
+
+/** Picks `time` in the `TimeRow` named `label`. */
+export function pickTime(services: FakeServices, label: string, time: string) {
+  return pickInstant(services, label, toInstant(`${TODAY}T${time}`, services.clock.getTimeZone()));
+}
+
+export async function setAppState({ appLifecycle }: FakeServices, state: AppStateStatus) {
+  act(() => appLifecycle.emitState(state));
+  await settleApp();
+}
+
+/** Makes every later write fail as it does on a full disk. Returns the function that undoes this. */
+export async function failWrites({ databaseStorage }: FakeServices) {
+  const connection = await databaseStorage.openConnection();
+  const spy = jest.spyOn(connection, 'runAsync').mockRejectedValue(new Error('database or disk is full'));
+  return () => spy.mockRestore();
+}

@@ -1,0 +1,64 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+
+const LARGE_FONT_SCALE = 2;
+const MAX_SCREENSHOT_HEIGHT = 3200;
+const LAYOUT_SETTLE_MS = 350;
+
+/** Runs in the page. The browser has no font scale, so this applies one as a phone does, up to each text's limit. */
+function scaleText(fontScale: number) {
+  function getMaxScale(element: Element) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier;
+    }
+    return fontScale;
+  }
+  const elements = [...document.querySelectorAll<HTMLElement>('#root [dir=auto]:not([data-scaled])')];
+  const styles = elements.map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    const scale = Math.min(fontScale, getMaxScale(element));
+    return { fontSize: `${parseFloat(fontSize) * scale}px`, lineHeight: `${parseFloat(lineHeight) * scale}px` };
+  });
+  elements.forEach((element, index) => {
+    Object.assign(element.style, styles[index]);
+    element.dataset.scaled = '';
+  });
+}
+
+/** Runs in the page. Returns how much taller the viewport must be to show the visible screen without scrolling. */
+function measureOverflow() {
+  const scrollViews = [...document.querySelectorAll('div')].filter(
+    (element) => getComputedStyle(element).overflowY === 'auto' && !element.closest('[aria-hidden=true]'),
+  );
+  return Math.max(0, ...scrollViews.map((element) => element.scrollHeight - element.clientHeight));
+}
+
+async function expectAccessible(page: Page) {
+  // A phone has no keyboard focus to scroll with, and no document outside the app.
+  const { violations } = await new AxeBuilder({ page })
+    .include('#root')
+    .exclude('iframe')
+    .disableRules(['scrollable-region-focusable', 'aria-hidden-focus'])
+    .analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+  expect(findings).toEqual([]);
+}
+
+/** Writes build/screenshots/<name>.<project>.png, at full length, and fails on a serious accessibility finding. */
+export async function captureScreen(page: Page, name: string, { isFullLength = true } = {}) {
+  const projectName = test.info().project.name;
+  const viewport = page.viewportSize()!;
+  await page.waitForTimeout(LAYOUT_SETTLE_MS);
+  if (projectName === 'large-text') await page.evaluate(scaleText, LARGE_FONT_SCALE);
+  const overflow = isFullLength ? await page.evaluate(measureOverflow) : 0;
+  if (overflow > 0) {
+    await page.setViewportSize({ ...viewport, height: Math.min(MAX_SCREENSHOT_HEIGHT, viewport.height + overflow) });
+    await page.waitForTimeout(LAYOUT_SETTLE_MS);
+  }
+  await page.screenshot({ path: `build/screenshots/${name}.${projectName}.png` });
+  if (projectName === 'light' || projectName === 'dark') await expectAccessible(page);
+  await page.setViewportSize(viewport);
+}

@@ -1,0 +1,46 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import type { OptionValues } from '../../dev/browser/automation';
+import type { SampleRequest } from '../../dev/sample-data/load-sample';
+
+/** Browser tests start on Tuesday 12 January 2027 at 09:41 in London. */
+const START_TIME = '2027-01-12T09:41:00Z';
+
+interface Scenario extends Partial<SampleRequest> {
+  path?: string;
+  options?: OptionValues;
+  /** An ISO instant. The clock runs on from it. */
+  time?: string;
+}
+
+/** Launches the app with the data and stand-in options of `scenario`. The default is a user with no entries. */
+export async function launchApp(page: Page, { time = START_TIME, path = '/', options = {}, ...data }: Scenario = {}) {
+  await page.clock.setSystemTime(time);
+  await page.goto('/');
+  await page.getByRole('heading').first().waitFor();
+  await page.evaluate((request) => window.automation.loadSample(request), { sample: 'none', ...data });
+  await setOptions(page, options);
+  await page.goto(path);
+  await page.getByRole('heading').first().waitFor();
+}
+
+export function setOptions(page: Page, options: OptionValues) {
+  return page.evaluate((values) => window.automation.setOptions(values), options);
+}
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Fails a test whose page logs an error, except for the messages that match `expectedConsoleError`. */
+export const test = base.extend<{ expectedConsoleError: RegExp | null }>({
+  expectedConsoleError: [null, { option: true }],
+  page: async ({ page, expectedConsoleError }, runTest) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    await runTest(page);
+    expect(errors.filter((error) => !expectedConsoleError?.test(error))).toEqual([]);
+  },
+});
+
+export { expect };
