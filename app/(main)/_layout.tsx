@@ -6,7 +6,17 @@ import { useEntitlementUpdates } from '@/store/subscription/entitlement';
 /** Puts the tabs under a screen that a link opens directly. */
 export const unstable_settings = { anchor: '(tabs)' };
 
-export default function MainLayout(): ReactNode {
+/** These hooks re-render their component often, so they are kept apart from the navigator. */
+function BackgroundUpdates(): ReactNode {
   useEntitlementUpdates();
-  return <Stack screenOptions={useStackOptions()} />;
+  return null;
+}
+
+export default function MainLayout(): ReactNode {
+  return (
+    <>
+      <Stack screenOptions={useStackOptions()} />
+      <BackgroundUpdates />
+    </>
+  );
 }

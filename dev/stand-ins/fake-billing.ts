@@ -15,16 +15,18 @@ export interface FakeBilling extends Billing {
   options: {
     /** `restorable` is a purchase that the store reports only after Restore. */
     subscription: Option<'none' | 'active' | 'restorable'>;
-    store: Option<'working' | 'slow' | 'unreachable' | 'cancels' | 'declines'>;
+    /** `cancels`, `declines` and `defers` apply to purchases only. `defers` is a purchase that awaits approval. */
+    store: Option<'working' | 'slow' | 'hangs' | 'unreachable' | 'cancels' | 'declines' | 'defers'>;
   };
 }
 
 export function createFakeBilling(clock: Clock): FakeBilling {
   const subscription = createOption('Subscription', ['none', 'active', 'restorable']);
-  const store = createOption('Store', ['working', 'slow', 'unreachable', 'cancels', 'declines']);
+  const store = createOption('Store', ['working', 'slow', 'hangs', 'unreachable', 'cancels', 'declines', 'defers']);
 
   async function connectToStore(): Promise<void> {
     if (store.get() === 'slow') await delay(SLOW_RESPONSE_MS);
+    if (store.get() === 'hangs') await new Promise(() => undefined);
     if (store.get() === 'unreachable') throw new Error('Option Store is unreachable');
   }
 
@@ -42,7 +44,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
       await connectToStore();
       if (store.get() === 'cancels') return 'cancelled';
       if (store.get() === 'declines') throw new Error('Option Store is declines');
-      subscription.set('active');
+      if (store.get() !== 'defers') subscription.set('active');
       return readEntitlement();
     },
     async restorePurchases() {

@@ -7,9 +7,13 @@ export interface Plan {
   price: string;
 }
 
-/** Every method rejects when the store is unreachable or the request fails. */
+/**
+ * Every method rejects when the store is unreachable or the request fails. An entitlement's
+ * `checkedAt` is the phone's time, because the app compares it with the phone's clock.
+ */
 export interface Billing {
   getPlans(): Promise<Plan[]>;
+  /** Resolves to an inactive entitlement while the purchase awaits approval. */
   purchasePlan(planId: string): Promise<Entitlement | 'cancelled'>;
   restorePurchases(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;

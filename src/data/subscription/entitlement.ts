@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { ENTITLEMENT_LIFETIME_DAYS } from '@/constants/subscription';
 import { instantSchema } from '../field-schemas';
 
-const ENTITLEMENT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+const ENTITLEMENT_LIFETIME_MS = ENTITLEMENT_LIFETIME_DAYS * 24 * 60 * 60 * 1000;
 
 export const entitlementSchema = z.object({ active: z.boolean(), checkedAt: instantSchema });
 

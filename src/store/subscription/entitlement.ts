@@ -2,55 +2,80 @@ import { useEffect } from 'react';
 import { entitlementSchema, isEntitlementValid, type Entitlement } from '@/data/subscription/entitlement';
 import { useOnForeground } from '../app-lifecycle';
 import { defineStore } from '../define-store';
-import { useToday } from '../now';
-import { useServices } from '../services';
+import { useNow } from '../now';
 
 interface EntitlementState {
-  entitlement: Entitlement | null;
+  hasPlus: boolean;
   isCacheLoaded: boolean;
-  loadCachedEntitlement: () => Promise<void>;
-  storeEntitlement: (entitlement: Entitlement) => Promise<void>;
-  checkEntitlement: () => Promise<void>;
+  /** Reads the cache and asks the store. Never rejects. */
+  refreshEntitlement: () => Promise<void>;
+  /** Stores the result of a purchase or a restore, which supersedes every check in progress. */
+  storeEntitlement: (entitlement: Entitlement) => void;
+  /** Applies the current time to the entitlement. */
+  revalidateEntitlement: () => void;
 }
 
 export const useEntitlementStore = defineStore<EntitlementState>(
-  ({ billing, secureStorage, crashReporter }) =>
-    (set, get) => ({
-      entitlement: null,
-      isCacheLoaded: false,
-      async loadCachedEntitlement() {
+  ({ billing, clock, secureStorage, crashReporter }) =>
+    (set) => {
+      let entitlement: Entitlement | null = null;
+      // Responses arrive in any order. One with a lower sequence number than the stored one is stale.
+      let lastSequenceNumber = 0;
+      let storedSequenceNumber = 0;
+
+      function revalidateEntitlement(): void {
+        set({ hasPlus: isEntitlementValid(entitlement, clock.getNow()) });
+      }
+
+      function storeResponse(response: Entitlement, sequenceNumber: number): void {
+        if (sequenceNumber < storedSequenceNumber) return;
+        storedSequenceNumber = sequenceNumber;
+        entitlement = response;
+        revalidateEntitlement();
+        secureStorage.setItem('entitlement', JSON.stringify(response)).catch(crashReporter.reportError);
+      }
+
+      async function loadCache(): Promise<void> {
         try {
           const cachedJson = await secureStorage.getItem('entitlement');
-          if (cachedJson) set({ entitlement: entitlementSchema.parse(JSON.parse(cachedJson)) });
+          if (cachedJson) entitlement ??= entitlementSchema.parse(JSON.parse(cachedJson));
         } catch (error) {
           crashReporter.reportError(error);
         }
+        revalidateEntitlement();
         set({ isCacheLoaded: true });
-      },
-      async storeEntitlement(entitlement) {
-        set({ entitlement });
-        await secureStorage.setItem('entitlement', JSON.stringify(entitlement)).catch(crashReporter.reportError);
-      },
-      async checkEntitlement() {
+      }
+
+      async function checkStore(): Promise<void> {
+        const sequenceNumber = ++lastSequenceNumber;
         // While the store is unreachable, the cached entitlement applies.
-        const entitlement = await billing.getEntitlement().catch(() => null);
-        if (entitlement) await get().storeEntitlement(entitlement);
-      },
-    }),
+        const response = await billing.getEntitlement().catch(() => null);
+        if (response) storeResponse(response, sequenceNumber);
+      }
+
+      return {
+        hasPlus: false,
+        isCacheLoaded: false,
+        async refreshEntitlement() {
+          // Secure storage rejects while the phone is locked, so each refresh retries until there is a value.
+          await Promise.all([entitlement === null && loadCache(), checkStore()]);
+        },
+        storeEntitlement: (response) => storeResponse(response, ++lastSequenceNumber),
+        revalidateEntitlement,
+      };
+    },
 );
 
 export function useHasPlus(): boolean {
-  const { clock } = useServices();
-  useToday();
-  return useEntitlementStore((state) => isEntitlementValid(state.entitlement, clock.getNow()));
+  return useEntitlementStore((state) => state.hasPlus);
 }
 
-/** Checks the entitlement at launch and on each return to the foreground. */
+/** Checks the entitlement at launch and on each return to the foreground, and its age every minute. */
 export function useEntitlementUpdates(): void {
-  const loadCachedEntitlement = useEntitlementStore((state) => state.loadCachedEntitlement);
-  const checkEntitlement = useEntitlementStore((state) => state.checkEntitlement);
-  useEffect(() => {
-    void loadCachedEntitlement().then(checkEntitlement);
-  }, [loadCachedEntitlement, checkEntitlement]);
-  useOnForeground(() => void checkEntitlement());
+  const refreshEntitlement = useEntitlementStore((state) => state.refreshEntitlement);
+  const revalidateEntitlement = useEntitlementStore((state) => state.revalidateEntitlement);
+  const now = useNow();
+  useEffect(() => void refreshEntitlement(), [refreshEntitlement]);
+  useOnForeground(() => void refreshEntitlement());
+  useEffect(revalidateEntitlement, [now, revalidateEntitlement]);
 }

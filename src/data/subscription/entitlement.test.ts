@@ -1,0 +1,20 @@
+import { isEntitlementValid } from './entitlement';
+
+const ACTIVE = { active: true, checkedAt: '2027-01-12T09:41:00.000Z' };
+
+test.each([
+  ['at the time of the check', '2027-01-12T09:41:00.000Z', true],
+  ['exactly seven days after the check', '2027-01-19T09:41:00.000Z', true],
+  ['one millisecond later', '2027-01-19T09:41:00.001Z', false],
+  ['before the check', '2027-01-12T09:40:59.999Z', false],
+])('an active entitlement %s (%s) is valid: %s', (_description, now, expected) => {
+  expect(isEntitlementValid(ACTIVE, new Date(now))).toBe(expected);
+});
+
+test('an inactive entitlement is not valid', () => {
+  expect(isEntitlementValid({ ...ACTIVE, active: false }, new Date(ACTIVE.checkedAt))).toBe(false);
+});
+
+test('a missing entitlement is not valid', () => {
+  expect(isEntitlementValid(null, new Date(ACTIVE.checkedAt))).toBe(false);
+});
