@@ -1,6 +1,6 @@
 import { SESSION_TYPES, type SessionType } from '@/constants/trends';
 import { reachesCompressionThreshold, type DayLog } from './day-log';
-import { computeAverage, countMatches, mapKeys, type Average } from './statistics';
+import { computeAverage, countMatches, mapKeys, sortByCount, type Average } from './statistics';
 
 export interface CareSummary {
   /** Over the days with more than 0 hours, so `count` is the number of days of compression. */
@@ -20,4 +20,9 @@ export function summarizeCare(logs: readonly DayLog[]): CareSummary {
     thresholdDayCount: countMatches(logs, reachesCompressionThreshold),
     sessionCounts: mapKeys(SESSION_TYPES, (type) => countMatches(entries, (entry) => entry.type === type)),
   };
+}
+
+/** Returns the care types that have a session, the most frequent first. */
+export function listLoggedSessionTypes({ sessionCounts }: CareSummary): SessionType[] {
+  return sortByCount(SESSION_TYPES, (type) => sessionCounts[type]).filter((type) => sessionCounts[type] > 0);
 }

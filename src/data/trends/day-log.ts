@@ -22,6 +22,10 @@ export interface DayLog {
   compressionHours: number;
 }
 
+export function sumHoursWorn(entries: readonly CareEntry[]): number {
+  return sumValues(entries.map((entry) => entry.hoursWorn ?? 0));
+}
+
 /** Returns one log for each day of `range`, days without records included. */
 export function createDayLogs(records: TrendRecords, range: DayRange, today: Day): DayLog[] {
   const checkInsByDay = new Map(records.checkIns.map((checkIn) => [checkIn.date, checkIn]));
@@ -37,7 +41,7 @@ export function createDayLogs(records: TrendRecords, range: DayRange, today: Day
       checkIn: checkInsByDay.get(day) ?? null,
       flares: records.flares.filter((flare) => isDayInRange(day, getFlareRange(flare, today))),
       careEntries,
-      compressionHours: sumValues(careEntries.map((entry) => entry.hoursWorn ?? 0)),
+      compressionHours: sumHoursWorn(careEntries),
     };
   });
 }

@@ -1,0 +1,32 @@
+import type { Sql } from '../database/database';
+import type { Day } from '../dates/days';
+import { createDateFormatter, type LocaleSettings } from '../format/date-formatter';
+import { getSettings } from '../settings/settings-repository';
+import { renderDocument } from './html/document';
+import { loadReport } from './report';
+import { getPaper, type ReportOptions } from './report-options';
+
+export interface ReportContext {
+  today: Day;
+  locale: LocaleSettings;
+  /** Set when the printer adds the page margins, so that the style sheet does not add them again. */
+  hasPrinterMargins?: boolean;
+}
+
+/** Loads the records of `config`'s range and returns the document that is previewed and printed. */
+export async function createReportHtml(sql: Sql, config: ReportOptions, context: ReportContext): Promise<string> {
+  const { today, locale, hasPrinterMargins = false } = context;
+  const report = await loadReport(sql, { start: config.start, end: config.end }, today);
+  const { status, hoursFormat } = await getSettings(sql);
+  return renderDocument(
+    {
+      ...report,
+      sections: new Set(config.sections),
+      today,
+      status,
+      hoursFormat,
+      formatter: createDateFormatter(locale),
+    },
+    { paper: getPaper(locale.regionCode), hasPrinterMargins },
+  );
+}

@@ -1,0 +1,38 @@
+import { renderEmptySection, renderFigure, renderSection, renderTable } from './elements';
+import { markup, type Content, type Markup } from './markup';
+import { formatReportDay, type ReportView } from './report-view';
+
+const QUESTIONS_TITLE = 'Questions for my appointment';
+const NOTES_TITLE = 'Notes';
+
+function renderList(questions: readonly string[]): Content {
+  return questions.length > 0 && markup`<ol>${questions.map((question) => markup`<li>${question}</li>`)}</ol>`;
+}
+
+export function renderQuestions({ questions: { upcoming, earlier } }: ReportView): Markup {
+  if (upcoming.length + earlier.length === 0) return renderEmptySection(QUESTIONS_TITLE, 'questions saved');
+  return renderSection(QUESTIONS_TITLE, [
+    renderList(upcoming),
+    earlier.length > 0 && markup`<h3>From other appointments in this period</h3>`,
+    renderList(earlier),
+  ]);
+}
+
+export function renderNotes(view: ReportView): Markup {
+  if (view.notes.length === 0) return renderEmptySection(NOTES_TITLE, 'notes');
+  return renderSection(
+    NOTES_TITLE,
+    renderTable(view.notes, [
+      {
+        heading: 'Date',
+        kind: 'key',
+        renderCell: ({ day, source }) =>
+          renderFigure(
+            day === null ? 'Before this period' : formatReportDay(view, day),
+            view.sections.has(source.section) && source.label,
+          ),
+      },
+      { heading: 'Note', kind: 'text', renderCell: (note) => note.text },
+    ]),
+  );
+}

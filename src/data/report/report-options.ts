@@ -1,0 +1,64 @@
+import type { ZodType } from 'zod';
+import { MAX_REPORT_DAY_COUNT } from '@/constants/limits';
+import {
+  A4_PAPER,
+  DEFAULT_REPORT_DAY_COUNT,
+  DEFAULT_REPORT_SECTIONS,
+  LETTER_PAPER,
+  LETTER_REGION_CODES,
+  type Paper,
+} from '@/constants/report';
+import { getLaterDay, getRangeEndingOn, type Day, type DayRange } from '../dates/days';
+import { validateRecord, ValidationError, type FieldErrors } from '../validation';
+import { reportConfigSchema, type ReportConfig } from './report-config';
+
+/** What the user chooses for a report. */
+export type ReportOptions = Pick<ReportConfig, 'start' | 'end' | 'sections'>;
+
+/** Adds the rule that a restored configuration is exempt from. */
+export function createNewConfigSchema(today: Day): ZodType<ReportConfig> {
+  return reportConfigSchema.refine((config) => config.end <= today, {
+    path: ['end'],
+    error: 'The end date can’t be in the future.',
+  });
+}
+
+/** Returns the message for each invalid field of `options`. */
+export function findOptionErrors(options: ReportOptions, today: Day): FieldErrors {
+  try {
+    validateRecord(createNewConfigSchema(today), { ...options, id: 'draft', createdAt: `${today}T00:00:00Z` });
+    return {};
+  } catch (error) {
+    if (error instanceof ValidationError) return error.fieldErrors;
+    throw error;
+  }
+}
+
+/** Starts on `visitDay`, or on the earliest day that a report ending on `today` can cover. */
+export function getRangeSinceVisit(visitDay: Day, today: Day): DayRange {
+  return { start: getLaterDay(visitDay, getRangeEndingOn(today, MAX_REPORT_DAY_COUNT).start), end: today };
+}
+
+export interface ReportHistory {
+  lastConfig: ReportConfig | null;
+  lastVisitDay: Day | null;
+}
+
+export function getInitialOptions(
+  { lastConfig, lastVisitDay }: ReportHistory,
+  today: Day,
+  isSinceLastVisit: boolean,
+): ReportOptions {
+  const sections = lastConfig?.sections ?? [...DEFAULT_REPORT_SECTIONS];
+  if (isSinceLastVisit && lastVisitDay) return { ...getRangeSinceVisit(lastVisitDay, today), sections };
+  if (!isSinceLastVisit && lastConfig) return { start: lastConfig.start, end: lastConfig.end, sections };
+  return { ...getRangeEndingOn(today, DEFAULT_REPORT_DAY_COUNT), sections };
+}
+
+export function getPaper(regionCode: string | null): Paper {
+  return LETTER_REGION_CODES.includes(regionCode ?? '') ? LETTER_PAPER : A4_PAPER;
+}
+
+export function getReportFileName({ start, end }: DayRange): string {
+  return `Lulltide-report-${start}-to-${end}.pdf`;
+}
