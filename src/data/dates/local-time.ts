@@ -35,18 +35,22 @@ export function joinDayAndTime(day: Day, time: Time): LocalDateTime {
 
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+function createWallClockFormat(timeZone: string): Intl.DateTimeFormat {
+  // Hermes rejects a `timeZone` that the platform does not list, even the phone's own. The default zone is not validated.
+  const isDefaultZone = timeZone === new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  return new Intl.DateTimeFormat('en-US', {
+    ...(!isDefaultZone && { timeZone }),
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  });
+}
+
 function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    });
+  const format = formatsByTimeZone.get(timeZone) ?? createWallClockFormat(timeZone);
   formatsByTimeZone.set(timeZone, format);
   return format;
 }
@@ -54,7 +58,8 @@ function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
 /** Uses Intl because Hermes keeps `Date` in the launch time zone until the app restarts. */
 export function toLocalDateTime(instant: Date, timeZone: string): LocalDateTime {
   const [month, day, year, hour, minute] = getWallClockFormat(timeZone).format(instant).match(/\d+/g) ?? [];
-  return `${year}-${month}-${day}T${hour}:${minute}`;
+  // Hermes on Android treats `h23` as `h24`, so the first hour of a day is 24.
+  return `${year}-${month}-${day}T${hour === '24' ? '00' : hour}:${minute}`;
 }
 
 export function toInstant(localDateTime: LocalDateTime, timeZone: string): Date {

@@ -45,11 +45,7 @@ export function createDateFormatter(locale: LocaleSettings): DateFormatter {
     };
   }
 
-  const formatClockTime = createFormat(
-    locale.uses24HourClock
-      ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-      : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
-  );
+  const format12HourTime = createFormat({ hour: 'numeric', minute: '2-digit', hourCycle: 'h12' });
 
   return {
     formatLongDay: createFormat({ weekday: 'long', day: 'numeric', month: 'long' }),
@@ -61,6 +57,7 @@ export function createDateFormatter(locale: LocaleSettings): DateFormatter {
     formatWeekday: createFormat({ weekday: 'long' }),
     formatShortWeekday: createFormat({ weekday: 'short' }),
     formatWeekdayInitial: createFormat({ weekday: 'narrow' }),
-    formatTime: (time) => formatClockTime(`2000-01-01T${time}Z`),
+    // Hermes on Android formats 00:30 as 24:30 with `h23`, so a 24-hour time is shown as stored.
+    formatTime: (time) => (locale.uses24HourClock ? time : format12HourTime(`2000-01-01T${time}Z`)),
   };
 }
