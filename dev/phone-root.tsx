@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { registerDevMenuItems } from 'expo-dev-client';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { createDeviceServices } from '@/api/create-device-services';
 import { getCatalogUrl } from './catalog-url';
@@ -24,6 +25,7 @@ const optionItems = listOptions(services).flatMap((option) =>
   })),
 );
 
+void preventAutoHideAsync();
 void registerDevMenuItems([...sampleItems, ...optionItems]);
 
 export function PhoneRoot(): ReactNode {
