@@ -2,11 +2,13 @@ import { defineStore } from './define-store';
 
 interface SystemUiState {
   openCount: number;
+  isSystemUiOpen: () => boolean;
   runWithSystemUi: <Result>(task: () => Promise<Result>) => Promise<Result>;
 }
 
-export const useSystemUiStore = defineStore<SystemUiState>(() => (set) => ({
+export const useSystemUiStore = defineStore<SystemUiState>(() => (set, get) => ({
   openCount: 0,
+  isSystemUiOpen: () => get().openCount > 0,
   async runWithSystemUi(task) {
     set((state) => ({ openCount: state.openCount + 1 }));
     try {

@@ -1,4 +1,5 @@
-import * as LocalAuthentication from 'expo-local-authentication';
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import { Platform } from 'react-native';
 
 /** `unavailable` means that the phone has neither biometrics nor a passcode. */
 export type AuthenticationResult = 'success' | 'failure' | 'unavailable';
@@ -8,11 +9,14 @@ export interface Authenticator {
   authenticateOwner(promptMessage: string): Promise<AuthenticationResult>;
 }
 
+// On iOS, `not_enrolled` refers to biometrics only, and the phone may still have a passcode.
+const NO_PASSCODE_ERROR = Platform.OS === 'ios' ? 'passcode_not_set' : 'not_enrolled';
+
 export const expoAuthenticator: Authenticator = {
   async authenticateOwner(promptMessage) {
-    const level = await LocalAuthentication.getEnrolledLevelAsync();
-    if (level === LocalAuthentication.SecurityLevel.NONE) return 'unavailable';
-    const result = await LocalAuthentication.authenticateAsync({ promptMessage });
-    return result.success ? 'success' : 'failure';
+    if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'unavailable';
+    const result = await authenticateAsync({ promptMessage, disableDeviceFallback: false, requireConfirmation: false });
+    if (result.success) return 'success';
+    return result.error === NO_PASSCODE_ERROR ? 'unavailable' : 'failure';
   },
 };

@@ -1,5 +1,11 @@
+import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
+import { useSetAppLock } from '@/store/app-lock/lock-actions';
+import { useAppLockStore } from '@/store/app-lock/lock-store';
+import { ToggleRow } from '../ui/toggle';
 
 export function AppLockRow(): ReactNode {
-  return null;
+  const isEnabled = useAppLockStore((state) => state.isEnabled);
+  const setAppLock = useSetAppLock();
+  return <ToggleRow icon={Fingerprint} label="App lock" isOn={isEnabled} onChange={setAppLock.run} />;
 }

@@ -1,0 +1,55 @@
+import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
+import { useEffect, type ReactNode } from 'react';
+import { BackHandler, Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '@/constants/theme';
+import { useUnlockPrompt } from '@/store/app-lock/lock-actions';
+import { useAppLockStore } from '@/store/app-lock/lock-store';
+import { SunriseArtwork } from '../onboarding/sunrise-artwork';
+import { useHideSplashScreen } from '../shell/use-hide-splash-screen';
+import { Button } from '../ui/button';
+import { Text } from '../ui/text';
+import { createThemedStyles } from '../ui/theme';
+import { useBackHandler } from '../ui/use-back-handler';
+
+const ARTWORK_HEIGHT_RATIO = 0.42;
+
+export function LockScreen(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const hasPromptFailed = useAppLockStore((state) => state.hasPromptFailed);
+  const unlocking = useUnlockPrompt();
+  useHideSplashScreen();
+  // The back button leaves the app, and never reaches the screen or sheet underneath.
+  useBackHandler(() => BackHandler.exitApp());
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.screen]}>
+      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+        <SunriseArtwork height={height * ARTWORK_HEIGHT_RATIO} />
+        <View style={styles.texts}>
+          <Text variant="title" role="heading" isCentered>
+            Lulltide is locked
+          </Text>
+          <Text color="textSecondary" aria-live="polite" isCentered>
+            {hasPromptFailed
+              ? 'Try again when you’re ready. Your phone’s passcode works too.'
+              : 'Unlock it the way you unlock your phone.'}
+          </Text>
+        </View>
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.xl }]}>
+        <Button label="Unlock" icon={LockKeyholeOpen} isPending={unlocking.isPending} onPress={unlocking.run} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { backgroundColor: colors.background },
+  scrollContent: { flexGrow: 1 },
+  texts: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, padding: SPACING.xl },
+  footer: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
+}));

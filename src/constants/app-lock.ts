@@ -1,0 +1,2 @@
+/** How long the app may stay in the background behind a share sheet, picker or system dialog without locking. */
+export const SYSTEM_UI_GRACE_PERIOD_MS = 2 * 60_000;

@@ -1,0 +1,170 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { launchUnlocked, launchWithAppLock, leaveAndReturn, queryLockScreen } from '@dev/testing/app-lock';
+import { createFakeServices } from '@dev/testing/fake-services';
+import { launchApp, renderApp, settleApp } from '@dev/testing/launch-app';
+import { failWrites, pressButton, pressControl } from '@dev/testing/user-actions';
+import { getSettings } from '@/data/settings/settings-repository';
+
+const launchSettings = () => launchApp({ url: '/settings' });
+const pressSwitch = () => pressControl('switch', 'App lock');
+const getSwitch = () => screen.getByRole('switch', { name: 'App lock' });
+
+describe('turning app lock on', () => {
+  test('locks the next launch', async () => {
+    const app = await launchSettings();
+
+    await pressSwitch();
+    app.services.authenticator.options.outcome.set('cancelled');
+    await app.relaunch();
+
+    expect(queryLockScreen()).toBeOnTheScreen();
+  });
+
+  test('stores the flag in secure storage and in the settings', async () => {
+    const app = await launchSettings();
+
+    await pressSwitch();
+
+    expect(await app.services.secureStorage.getItem('appLock')).toBe('on');
+    expect(await app.readDatabase(getSettings)).toMatchObject({ appLock: true });
+  });
+
+  test('protects the app switcher', async () => {
+    const { services } = await launchSettings();
+
+    await pressSwitch();
+
+    expect(services.screenProtection.isProtected()).toBe(true);
+  });
+
+  test('prompts once for two quick presses', async () => {
+    const { services } = await launchSettings();
+
+    fireEvent.press(getSwitch());
+    fireEvent.press(getSwitch());
+    await settleApp();
+
+    expect(services.authenticator.promptMessages).toEqual(['Turn on app lock']);
+  });
+
+  test('changes nothing when the prompt is cancelled', async () => {
+    const { services } = await launchSettings();
+    services.authenticator.options.outcome.set('cancelled');
+
+    await pressSwitch();
+
+    expect(getSwitch()).not.toBeChecked();
+  });
+
+  test('is refused on a phone without a passcode', async () => {
+    const { services } = await launchSettings();
+    services.authenticator.options.outcome.set('no passcode');
+
+    await pressSwitch();
+
+    expect(screen.getByText(/App lock needs a passcode/)).toBeOnTheScreen();
+    expect(getSwitch()).not.toBeChecked();
+  });
+
+  test('shows a message and stores nothing when the write fails', async () => {
+    const { services } = await launchSettings();
+    await failWrites(services);
+
+    await pressSwitch();
+
+    expect(screen.getByText(/App lock wasn’t changed/)).toBeOnTheScreen();
+    expect(await services.secureStorage.getItem('appLock')).toBeNull();
+  });
+});
+
+describe('turning app lock off', () => {
+  test('needs authentication', async () => {
+    await launchUnlocked();
+
+    await pressSwitch();
+
+    expect(getSwitch()).toBeChecked();
+  });
+
+  test('ends locking and the app switcher protection', async () => {
+    const { services } = await launchWithAppLock('succeeds');
+
+    await pressSwitch();
+    services.authenticator.options.outcome.set('cancelled');
+    await leaveAndReturn(services);
+
+    expect(queryLockScreen()).toBeNull();
+    expect(services.screenProtection.isProtected()).toBe(false);
+  });
+
+  test('lasts across a launch', async () => {
+    const app = await launchWithAppLock('succeeds');
+
+    await pressSwitch();
+    await app.relaunch('/settings');
+
+    expect(getSwitch()).not.toBeChecked();
+  });
+
+  test('works on a phone without a passcode', async () => {
+    await launchWithAppLock('no passcode');
+
+    await pressSwitch();
+
+    expect(getSwitch()).not.toBeChecked();
+  });
+});
+
+describe('the stored flag', () => {
+  async function createServicesWithSecureFlag() {
+    const services = createFakeServices();
+    await services.secureStorage.setItem('appLock', 'on');
+    services.authenticator.options.outcome.set('cancelled');
+    return services;
+  }
+
+  test('locks when only secure storage has it', async () => {
+    await launchApp({ services: await createServicesWithSecureFlag() });
+
+    expect(queryLockScreen()).toBeOnTheScreen();
+  });
+
+  test('is restored when secure storage has lost it', async () => {
+    const { services } = await launchWithAppLock('cancelled');
+
+    expect(await services.secureStorage.getItem('appLock')).toBe('on');
+  });
+
+  test.each([true, false])('follows appLock = %s in the settings when secure storage throws', async (appLock) => {
+    const services = createFakeServices();
+    services.secureStorage.options.access.set('throws');
+    services.authenticator.options.outcome.set('cancelled');
+
+    await launchApp({ services, settings: { appLock } });
+
+    expect(queryLockScreen() !== null).toBe(appLock);
+  });
+
+  test('is cleared, with the entitlement, after a reinstallation', async () => {
+    const services = await createServicesWithSecureFlag();
+    await services.secureStorage.setItem('entitlement', '{}');
+
+    await renderApp(services);
+
+    expect(queryLockScreen()).toBeNull();
+    expect(await services.secureStorage.getItem('appLock')).toBeNull();
+    expect(await services.secureStorage.getItem('entitlement')).toBeNull();
+  });
+
+  test('locks the recovery screen when the database does not open', async () => {
+    const services = await createServicesWithSecureFlag();
+    jest.spyOn(services.databaseStorage, 'openConnection').mockRejectedValue(new Error('file is not a database'));
+    await renderApp(services);
+    expect(screen.queryByText('We couldn’t open your entries')).toBeNull();
+
+    services.authenticator.options.outcome.set('succeeds');
+    await pressButton('Unlock');
+
+    expect(screen.getByText('We couldn’t open your entries')).toBeOnTheScreen();
+  });
+});

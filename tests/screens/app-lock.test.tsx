@@ -1,0 +1,164 @@
+import { screen } from 'expo-router/testing-library';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { BackHandler, Keyboard, Platform } from 'react-native';
+import {
+  launchUnlocked,
+  launchWithAppLock,
+  leaveAndReturn,
+  queryLockScreen,
+  querySettingsScreen,
+} from '@dev/testing/app-lock';
+import { createFakeServices } from '@dev/testing/fake-services';
+import { launchApp, settleApp } from '@dev/testing/launch-app';
+import { pressButton, pressButtonTwice, setAppState } from '@dev/testing/user-actions';
+
+jest.mock('expo-splash-screen');
+
+beforeEach(() => jest.mocked(hideSplashScreen).mockClear());
+
+describe('at launch', () => {
+  test('no content shows until the owner has authenticated', async () => {
+    const { services } = await launchWithAppLock('pending');
+    expect(querySettingsScreen()).toBeNull();
+
+    services.authenticator.options.outcome.set('succeeds');
+    await settleApp();
+
+    expect(querySettingsScreen()).toBeOnTheScreen();
+    expect(queryLockScreen()).toBeNull();
+  });
+
+  test('the splash screen stays and no content shows while the lock state is unknown', async () => {
+    const services = createFakeServices();
+    jest.spyOn(services.secureStorage, 'getItem').mockReturnValue(new Promise(() => undefined));
+
+    await launchApp({ services, url: '/settings' });
+
+    expect(querySettingsScreen()).toBeNull();
+    expect(hideSplashScreen).not.toHaveBeenCalled();
+  });
+
+  test('a user without app lock gets no prompt', async () => {
+    const { services } = await launchApp({ url: '/settings' });
+
+    expect(querySettingsScreen()).toBeOnTheScreen();
+    expect(hideSplashScreen).toHaveBeenCalled();
+    expect(services.authenticator.promptMessages).toEqual([]);
+  });
+
+  test('an owner who removed the passcode gets in, with a notice', async () => {
+    await launchWithAppLock('no passcode');
+
+    expect(querySettingsScreen()).toBeOnTheScreen();
+    expect(screen.getByText(/Your phone has no passcode/)).toBeOnTheScreen();
+  });
+});
+
+describe('the prompt', () => {
+  test.each(['cancelled', 'throws'] as const)('leaves the app locked after the outcome "%s"', async (outcome) => {
+    await launchWithAppLock(outcome);
+
+    expect(screen.getByText(/Try again when you’re ready/)).toBeOnTheScreen();
+    expect(querySettingsScreen()).toBeNull();
+  });
+
+  test('opens once more for two quick presses of Unlock', async () => {
+    const { services } = await launchWithAppLock('cancelled');
+
+    await pressButtonTwice('Unlock');
+
+    expect(services.authenticator.promptMessages).toHaveLength(2);
+  });
+
+  // Face ID makes the app inactive, and Android's passcode screen puts it in the background.
+  test.each([
+    ['inactive', 'cancelled'],
+    ['inactive', 'succeeds'],
+    ['background', 'cancelled'],
+    ['background', 'succeeds'],
+  ] as const)('does not reopen after it made the app %s, with the outcome "%s"', async (appState, outcome) => {
+    const { services } = await launchWithAppLock('pending');
+
+    await setAppState(services, appState);
+    services.clock.advanceTime(10 * 60_000);
+    services.authenticator.options.outcome.set(outcome);
+    await settleApp();
+    await setAppState(services, 'active');
+
+    expect(services.authenticator.promptMessages).toHaveLength(1);
+    expect(queryLockScreen() === null).toBe(outcome === 'succeeds');
+  });
+
+  test('opens on return to the app, and not in the background', async () => {
+    const { services } = await launchUnlocked();
+
+    await setAppState(services, 'background');
+    expect(services.authenticator.promptMessages).toHaveLength(1);
+    await setAppState(services, 'active');
+
+    expect(services.authenticator.promptMessages).toHaveLength(2);
+  });
+});
+
+describe('leaving the app', () => {
+  test('locks it', async () => {
+    const { services } = await launchUnlocked();
+
+    await leaveAndReturn(services);
+
+    expect(queryLockScreen()).toBeOnTheScreen();
+    expect(querySettingsScreen()).toBeNull();
+  });
+
+  test('and unlocking returns to the same screen', async () => {
+    const { services } = await launchUnlocked();
+    await leaveAndReturn(services);
+
+    services.authenticator.options.outcome.set('succeeds');
+    await pressButton('Unlock');
+
+    expect(querySettingsScreen()).toBeOnTheScreen();
+  });
+
+  test('dismisses the keyboard', async () => {
+    const { services } = await launchUnlocked();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await leaveAndReturn(services);
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('for the app switcher hides the content without locking', async () => {
+    const { services } = await launchUnlocked();
+
+    await setAppState(services, 'inactive');
+    expect(querySettingsScreen()).toBeNull();
+    await setAppState(services, 'active');
+
+    expect(querySettingsScreen()).toBeOnTheScreen();
+  });
+
+  test('hides nothing while app lock is off', async () => {
+    const { services } = await launchApp({ url: '/settings' });
+
+    await setAppState(services, 'background');
+
+    expect(querySettingsScreen()).toBeOnTheScreen();
+  });
+});
+
+if (Platform.OS === 'android') {
+  test('the back button leaves the locked app and consumes the event', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+    const { services } = await launchUnlocked();
+    await leaveAndReturn(services);
+
+    // Android calls the newest listener first.
+    const isConsumed = addListener.mock.lastCall?.[1]();
+
+    expect(isConsumed).toBe(true);
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+}
