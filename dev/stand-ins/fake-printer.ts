@@ -1,5 +1,30 @@
-import type { Printer } from '@/api/device/printer';
+import type { Printer, PrintJob } from '@/api/device/printer';
+import { delay } from './delay';
+import { createOption, type Option } from './option';
 
-export function createFakePrinter(): Printer {
-  return { printToPdf: async () => 'report.pdf' };
+const SLOW_PRINT_MS = 3000;
+
+export interface FakePrinter extends Printer {
+  options: { printing: Option<'working' | 'slow' | 'fails'> };
+  /** The jobs that succeeded. */
+  jobs: PrintJob[];
+}
+
+/** `storeDocument` returns the URI of a job's output. */
+export function createFakePrinter(
+  storeDocument = (job: PrintJob): string => `file:///exports/${job.fileName}`,
+): FakePrinter {
+  const printing = createOption('PDF export', ['working', 'slow', 'fails']);
+  const jobs: PrintJob[] = [];
+  return {
+    options: { printing },
+    jobs,
+    appliesMargins: false,
+    async printToPdf(job) {
+      if (printing.get() === 'slow') await delay(SLOW_PRINT_MS);
+      if (printing.get() === 'fails') throw new Error('Option PDF export is fails');
+      jobs.push(job);
+      return storeDocument(job);
+    },
+  };
 }

@@ -5,6 +5,7 @@ import { NAMED_TRIGGERS, RATINGS } from './vocabulary';
 export const TREND_DAY_COUNTS = [7, 30, 90] as const;
 /** Longer ranges need Plus. */
 export const FREE_TREND_DAY_COUNT = 7;
+export const DEFAULT_PLUS_TREND_DAY_COUNT = 30;
 export const MIN_TREND_CHECK_IN_COUNT = 5;
 
 export const MOVING_AVERAGE_DAY_COUNT = 7;

@@ -34,8 +34,13 @@ export function findOptionErrors(options: ReportOptions, today: Day): FieldError
   }
 }
 
-/** Starts on `visitDay`, or on the earliest day that a report ending on `today` can cover. */
-export function getRangeSinceVisit(visitDay: Day, today: Day): DayRange {
+export function isSameRange(first: DayRange, second: DayRange): boolean {
+  return first.start === second.start && first.end === second.end;
+}
+
+/** Starts on `visitDay` if a report can reach that far back. Without a visit, it is the default range. */
+export function getRangeSinceVisit(visitDay: Day | null, today: Day): DayRange {
+  if (visitDay === null) return getRangeEndingOn(today, DEFAULT_REPORT_DAY_COUNT);
   return { start: getLaterDay(visitDay, getRangeEndingOn(today, MAX_REPORT_DAY_COUNT).start), end: today };
 }
 
@@ -50,8 +55,8 @@ export function getInitialOptions(
   isSinceLastVisit: boolean,
 ): ReportOptions {
   const sections = lastConfig?.sections ?? [...DEFAULT_REPORT_SECTIONS];
-  if (isSinceLastVisit && lastVisitDay) return { ...getRangeSinceVisit(lastVisitDay, today), sections };
-  if (!isSinceLastVisit && lastConfig) return { start: lastConfig.start, end: lastConfig.end, sections };
+  if (isSinceLastVisit) return { ...getRangeSinceVisit(lastVisitDay, today), sections };
+  if (lastConfig) return { start: lastConfig.start, end: lastConfig.end, sections };
   return { ...getRangeEndingOn(today, DEFAULT_REPORT_DAY_COUNT), sections };
 }
 

@@ -1,16 +1,16 @@
 import type { ReportSection } from '@/constants/vocabulary';
 import { formatCount } from '../format/numbers';
-import { countMatches, sumValues } from '../trends/statistics';
+import { sumValues } from '../trends/statistics';
+import { listLoggedTriggers } from '../trends/trends';
 import { computeCareRecord } from './care-record';
 import type { Report } from './report';
 
 /** Says how much each section holds, such as "26 check-ins". */
 export function describeSectionCounts({ trends, notes, questions }: Report): Record<ReportSection, string> {
-  const triggerCount = countMatches(Object.values(trends.triggerCounts), (count) => count > 0);
   return {
     symptoms: formatCount(trends.checkInCount, 'check-in'),
     flares: formatCount(trends.flares.length, 'flare'),
-    triggers: formatCount(triggerCount, 'trigger'),
+    triggers: formatCount(listLoggedTriggers(trends).length, 'trigger'),
     compression: formatCount(trends.care.compressionHours?.count ?? 0, 'day'),
     careLog: formatCount(sumValues(Object.values(trends.care.sessionCounts)), 'entry', 'entries'),
     notes: formatCount(notes.length, 'note'),

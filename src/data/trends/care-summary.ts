@@ -1,6 +1,6 @@
 import { SESSION_TYPES, type SessionType } from '@/constants/trends';
 import { reachesCompressionThreshold, type DayLog } from './day-log';
-import { computeAverage, countMatches, mapKeys, sortByCount, type Average } from './statistics';
+import { computeAverage, countMatches, listCountedKeys, mapKeys, type Average } from './statistics';
 
 export interface CareSummary {
   /** Over the days with more than 0 hours, so `count` is the number of days of compression. */
@@ -24,5 +24,5 @@ export function summarizeCare(logs: readonly DayLog[]): CareSummary {
 
 /** Returns the care types that have a session, the most frequent first. */
 export function listLoggedSessionTypes({ sessionCounts }: CareSummary): SessionType[] {
-  return sortByCount(SESSION_TYPES, (type) => sessionCounts[type]).filter((type) => sessionCounts[type] > 0);
+  return listCountedKeys(SESSION_TYPES, sessionCounts);
 }

@@ -1,12 +1,14 @@
 import { RATING_LABELS, TRIGGER_LABELS } from '@/constants/labels';
 import { COMPRESSION_THRESHOLD_HOURS, METRIC_LABELS, type Factor, type Metric } from '@/constants/trends';
 import type { DateFormatter } from '../format/date-formatter';
+import { joinDetails } from '../format/descriptions';
 import { formatCount, formatDecimal, formatHours } from '../format/numbers';
+import { isFlareDay } from './day-log';
 import type { Observation } from './observations';
 import type { Trends } from './trends';
 
 /** A whole number of hours reads the same in both hour formats. */
-export const COMPRESSION_THRESHOLD_LABEL = formatHours(COMPRESSION_THRESHOLD_HOURS, 'decimal');
+const COMPRESSION_THRESHOLD_LABEL = formatHours(COMPRESSION_THRESHOLD_HOURS, 'decimal');
 
 export const COMPRESSION_GROUP_LABELS = {
   withFactor: `${COMPRESSION_THRESHOLD_LABEL} or more`,
@@ -49,4 +51,23 @@ export function describeChart(trends: Trends, metric: Metric, formatter: DateFor
     `${title} Average ${formatDecimal(summary.mean)} of ${scale.maximum} over ${formatCount(summary.count, 'rated day')}. ` +
     `Lowest ${summary.lowest}, highest ${summary.highest}. ${formatCount(trends.flareDayCount, 'flare day')}.`
   );
+}
+
+/** The readout of day `index`, or `null` if the range has no such day. */
+export function describeChartDay(
+  trends: Trends,
+  metric: Metric,
+  index: number,
+  formatter: DateFormatter,
+): string | null {
+  const log = trends.logs[index];
+  if (!log) return null;
+  const { values, movingAverages, scale } = trends.series[metric];
+  const value = values[index] ?? null;
+  const movingAverage = movingAverages[index] ?? null;
+  return joinDetails([
+    `${formatter.formatShortDay(log.day)}: ${value === null ? 'not rated' : `${value} of ${scale.maximum}`}`,
+    movingAverage !== null && `average ${formatDecimal(movingAverage)}`,
+    isFlareDay(log) && 'flare',
+  ]);
 }

@@ -33,3 +33,8 @@ export function mapKeys<Key extends string, Value>(
 export function sortByCount<Key>(keys: readonly Key[], getCount: (key: Key) => number): Key[] {
   return [...keys].sort((first, second) => getCount(second) - getCount(first));
 }
+
+/** Returns the `keys` whose count is above 0, the most frequent first. */
+export function listCountedKeys<Key extends string>(keys: readonly Key[], counts: Record<Key, number>): Key[] {
+  return sortByCount(keys, (key) => counts[key]).filter((key) => counts[key] > 0);
+}

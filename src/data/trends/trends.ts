@@ -21,7 +21,7 @@ import {
 } from './day-log';
 import { findObservations, type Observation } from './observations';
 import { computeSeries, listFlareSpans, type DaySpan, type Series } from './series';
-import { computeAverage, countMatches, mapKeys, type Average } from './statistics';
+import { computeAverage, countMatches, listCountedKeys, mapKeys, type Average } from './statistics';
 
 /** Check-ins that mark an area. A mark on both sides counts once in each field. */
 export interface AreaDayCount {
@@ -89,4 +89,9 @@ export function computeTrends(records: TrendRecords, range: DayRange, today: Day
     care: summarizeCare(logs),
     observations: findObservations(logs),
   };
+}
+
+/** Returns the triggers that a flare in the range carries, the most frequent first. */
+export function listLoggedTriggers({ triggerCounts }: Trends): Trigger[] {
+  return listCountedKeys(TRIGGERS, triggerCounts);
 }

@@ -1,9 +1,8 @@
 import { TRIGGER_LABELS } from '@/constants/labels';
 import { MAX_LEVEL } from '@/constants/limits';
-import { TRIGGERS } from '@/constants/vocabulary';
 import { getFlareRange, type Flare } from '../../flares/flare';
 import { describeAreas, describeTriggers } from '../../format/descriptions';
-import { sortByCount } from '../../trends/statistics';
+import { listLoggedTriggers } from '../../trends/trends';
 import { renderEmptySection, renderSection, renderTable } from './elements';
 import { markup, type Markup } from './markup';
 import { formatDaySpan, formatReportDay, type ReportView } from './report-view';
@@ -51,13 +50,11 @@ export function renderFlares(view: ReportView): Markup {
   );
 }
 
-export function renderTriggerCounts({ trends: { triggerCounts } }: ReportView): Markup {
+export function renderTriggerCounts({ trends }: ReportView): Markup {
+  const { triggerCounts } = trends;
   const highestCount = Math.max(...Object.values(triggerCounts));
   if (highestCount === 0) return renderEmptySection(TRIGGERS_TITLE, 'triggers logged');
-  const triggers = sortByCount(TRIGGERS, (trigger) => triggerCounts[trigger]).filter(
-    (trigger) => triggerCounts[trigger] > 0,
-  );
-  const table = renderTable(triggers, [
+  const table = renderTable(listLoggedTriggers(trends), [
     { heading: 'Trigger', kind: 'key', renderCell: (trigger) => TRIGGER_LABELS[trigger] },
     {
       heading: 'Flares that list it',

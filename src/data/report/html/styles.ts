@@ -10,8 +10,7 @@ export interface PageSetup {
 /** Paper is always light. Rules and flare bands are darker than on screen, so that they survive a grayscale print. */
 export const PRINT_COLORS = { ...COLORS.light, border: '#CFC7BA', flareTint: '#F2D3C4' };
 
-function renderPageRule({ paper, hasPrinterMargins }: PageSetup): Markup {
-  if (hasPrinterMargins) return markup`@page { margin: 0; }`;
+function renderPageRule(paper: Paper): Markup {
   return markup`@page {
   size: ${paper.width}pt ${paper.height}pt;
   margin: ${paper.margin}pt;
@@ -20,9 +19,9 @@ function renderPageRule({ paper, hasPrinterMargins }: PageSetup): Markup {
 }
 
 /** Uses system fonts only, because the printer does not wait for a font to load. */
-export function renderStyles(pageSetup: PageSetup): Markup {
+export function renderStyles({ paper, hasPrinterMargins }: PageSetup): Markup {
   const { text, textSecondary, primary, border, background, surface, flare } = PRINT_COLORS;
-  return markup`${renderPageRule(pageSetup)}
+  return markup`${!hasPrinterMargins && renderPageRule(paper)}
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
 body { background: ${surface}; color: ${text}; font: 12px/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; }

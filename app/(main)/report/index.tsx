@@ -1,0 +1,30 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ReportForm } from '@/components/report/report-form';
+import { PlusGate } from '@/components/subscription/plus-gate';
+import { Header } from '@/components/ui/header';
+import { QueryView } from '@/components/ui/query-view';
+import { Screen } from '@/components/ui/screen';
+import { useReportHistory } from '@/store/report/report';
+
+export default function ReportScreen(): ReactNode {
+  const { preset } = useLocalSearchParams<{ preset?: string }>();
+  const historyQuery = useReportHistory();
+  const header = <Header title="Report" />;
+  return (
+    <PlusGate>
+      {historyQuery.data ? (
+        <ReportForm
+          key={preset}
+          header={header}
+          history={historyQuery.data}
+          isSinceLastVisit={preset === 'since-last-visit'}
+        />
+      ) : (
+        <Screen header={header}>
+          <QueryView query={historyQuery}>{() => null}</QueryView>
+        </Screen>
+      )}
+    </PlusGate>
+  );
+}

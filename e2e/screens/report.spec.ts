@@ -1,0 +1,25 @@
+import { captureScreen } from '../support/capture-screen';
+import { launchApp, pressButton, test } from '../support/fixtures';
+import { BLOCKED_CLOCK_SCRIPT } from '../support/report';
+
+test.use({ expectedConsoleError: BLOCKED_CLOCK_SCRIPT });
+
+const PLUS = { Subscription: 'active' };
+
+test('report options and preview', async ({ page }) => {
+  await launchApp(page, { sample: 'four-months', path: '/report', options: PLUS });
+  await page.getByRole('switch', { name: /^Care record/ }).click();
+  await captureScreen(page, 'report-options');
+  await pressButton(page, 'Preview');
+  await page.getByRole('button', { name: 'Export to PDF' }).waitFor();
+  await captureScreen(page, 'report-preview', { isFullLength: false });
+});
+
+test('report since a visit that was never logged, with no section', async ({ page }) => {
+  await launchApp(page, { path: '/report?preset=since-last-visit', options: PLUS });
+  await page.getByText('No earlier visit is logged').waitFor();
+  for (const name of ['Symptoms', 'Flare list', 'Trigger', 'Compression', 'Care log', 'Appointment']) {
+    await page.getByRole('switch', { name }).click();
+  }
+  await captureScreen(page, 'report-options-messages');
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { TRIGGER_LABELS } from '@/constants/labels';
+import { formatCount } from '@/data/format/numbers';
+import { listLoggedTriggers, type Trends } from '@/data/trends/trends';
+import { Card } from '../ui/card';
+import { Text } from '../ui/text';
+import { CountRow } from './bars';
+import { MessageCard } from './message-card';
+
+const TITLE = 'Flares by trigger';
+
+export function TriggersCard({ trends }: { trends: Trends }): ReactNode {
+  const { flares, triggerCounts, logs } = trends;
+  if (flares.length === 0)
+    return <MessageCard title={TITLE} message={`No flares logged in these ${logs.length} days.`} />;
+  const triggers = listLoggedTriggers(trends);
+  return (
+    <Card title={TITLE} subtitle={`${formatCount(flares.length, 'flare')} in these ${logs.length} days`}>
+      {triggers.length === 0 && <Text variant="secondary">Add possible triggers to a flare to see them here.</Text>}
+      {triggers.map((trigger) => (
+        <CountRow
+          key={trigger}
+          label={TRIGGER_LABELS[trigger]}
+          count={triggerCounts[trigger]}
+          total={flares.length}
+          tone="flare"
+          accessibilityLabel={`${TRIGGER_LABELS[trigger]}, ${formatCount(triggerCounts[trigger], 'flare')}`}
+        />
+      ))}
+    </Card>
+  );
+}
