@@ -27,7 +27,9 @@ function GatedScreen() {
 function GatedActionScreen() {
   const requirePlus = useRequirePlus();
   const [runCount, setRunCount] = useState(0);
-  return <Button label={`Run count ${runCount}`} onPress={() => requirePlus(() => setRunCount((count) => count + 1))} />;
+  return (
+    <Button label={`Run count ${runCount}`} onPress={() => requirePlus(() => setRunCount((count) => count + 1))} />
+  );
 }
 
 /** Launches the real app with two more routes, so that the gates are tested apart from the screens behind them. */

@@ -1,0 +1,110 @@
+import fc from 'fast-check';
+import { createFakeClock } from '@dev/stand-ins/fake-clock';
+import { buildReminder, NOW, TODAY, TOMORROW } from '@dev/testing/records';
+import { ISO_WEEKDAYS, MAX_NOTIFICATION_COUNT } from '@/constants/reminders';
+import { REMINDER_TYPES } from '@/constants/vocabulary';
+import { addDays } from '../dates/days';
+import { readClock } from '../dates/local-time';
+import { planNotifications } from './notification-plan';
+import type { Reminder } from './reminder';
+
+const APPOINTMENT_REMINDER = buildReminder({ type: 'appointment_prep', time: '19:00', weekdays: [] });
+
+function listTriggers(reminders: Reminder[], appointmentDays: string[] = [], now = NOW) {
+  return planNotifications({ reminders, appointmentDays }, now).notifications.map(({ trigger }) => trigger);
+}
+
+function buildSixDayReminders(count: number) {
+  return Array.from({ length: count }, (_, index) =>
+    buildReminder({ time: `08:${10 + index}`, weekdays: [1, 2, 3, 4, 5, 6] }),
+  );
+}
+
+test('plans one weekly notification for each weekday', () => {
+  expect(listTriggers([buildReminder({ weekdays: [1, 7] })])).toEqual([
+    { type: 'weekly', weekday: 1 },
+    { type: 'weekly', weekday: 7 },
+  ]);
+});
+
+test('plans one daily notification for all seven weekdays', () => {
+  expect(listTriggers([buildReminder({ weekdays: [...ISO_WEEKDAYS] })])).toEqual([{ type: 'daily' }]);
+});
+
+test('plans nothing for a disabled reminder', () => {
+  expect(
+    listTriggers([buildReminder({ enabled: false }), { ...APPOINTMENT_REMINDER, enabled: false }], ['2027-02-01']),
+  ).toEqual([]);
+});
+
+test('two equal reminders share a notification', () => {
+  expect(listTriggers([buildReminder(), buildReminder()])).toHaveLength(1);
+});
+
+describe('appointment reminder', () => {
+  test('fires once on the day before each appointment day', () => {
+    expect(listTriggers([APPOINTMENT_REMINDER], [TOMORROW, '2027-03-01', '2027-03-01'])).toEqual([
+      { type: 'date', day: TODAY, instant: '2027-01-12T19:00:00.000Z' },
+      { type: 'date', day: '2027-02-28', instant: '2027-02-28T19:00:00.000Z' },
+    ]);
+  });
+
+  test('is left out once its time has come', () => {
+    expect(listTriggers([{ ...APPOINTMENT_REMINDER, time: '09:41' }], [TODAY, TOMORROW])).toEqual([]);
+  });
+
+  test('keeps its wall-clock time across a daylight saving change', () => {
+    const now = readClock(createFakeClock('2027-03-10T12:00', 'America/New_York'));
+    expect(listTriggers([APPOINTMENT_REMINDER], ['2027-03-14', '2027-03-15'], now)).toMatchObject([
+      { instant: '2027-03-14T00:00:00.000Z' },
+      { instant: '2027-03-14T23:00:00.000Z' },
+    ]);
+  });
+});
+
+describe('limit', () => {
+  test('a reminder that does not fit is skipped whole', () => {
+    const reminders = buildSixDayReminders(11);
+    const plan = planNotifications({ reminders, appointmentDays: [] }, NOW);
+    expect(plan.notifications).toHaveLength(60);
+    expect(plan.skippedReminderIds).toEqual([reminders[10].id]);
+  });
+
+  test('the earliest appointments take the remaining capacity', () => {
+    const appointmentDays = Array.from({ length: 20 }, (_, index) => addDays('2027-02-02', index));
+    const triggers = listTriggers([APPOINTMENT_REMINDER, ...buildSixDayReminders(10)], appointmentDays);
+    expect(triggers.flatMap((trigger) => (trigger.type === 'date' ? trigger.day : []))).toEqual([
+      '2027-02-01',
+      '2027-02-02',
+      '2027-02-03',
+      '2027-02-04',
+    ]);
+  });
+
+  test('no plan exceeds it, repeats an id or silently drops a reminder', () => {
+    const reminderArbitrary = fc
+      .record({
+        type: fc.constantFrom(...REMINDER_TYPES),
+        time: fc.integer({ min: 10, max: 23 }).map((hour) => `${hour}:00`),
+        weekdays: fc.subarray([...ISO_WEEKDAYS], { minLength: 1 }),
+      })
+      .map((fields) => buildReminder(fields.type === 'appointment_prep' ? { ...fields, weekdays: [] } : fields));
+    const property = fc.property(
+      fc.array(reminderArbitrary, { maxLength: 60, size: 'max' }),
+      fc.integer({ min: 1, max: 30 }),
+      (reminders, appointmentCount) => {
+        const appointmentDays = Array.from({ length: appointmentCount }, (_, index) => addDays(TOMORROW, index));
+        const { notifications, skippedReminderIds } = planNotifications({ reminders, appointmentDays }, NOW);
+        expect(notifications.length).toBeLessThanOrEqual(MAX_NOTIFICATION_COUNT);
+        expect(new Set(notifications.map(({ id }) => id)).size).toBe(notifications.length);
+        const droppedReminders = reminders.filter(
+          ({ id, type, time }) =>
+            !skippedReminderIds.includes(id) &&
+            !notifications.some((notification) => notification.reminderType === type && notification.time === time),
+        );
+        expect(droppedReminders).toEqual([]);
+      },
+    );
+    fc.assert(property, { seed: 64 });
+  });
+});
