@@ -20,7 +20,7 @@ export function useDatabaseQuery<Result>(key: QueryKey, task: SqlTask<Result>): 
   });
 }
 
-/** Runs `task` once per mount, for an editor's initial values. Later writes do not change the result. */
+/** Runs `task` once per mount, for an editor's initial values. Neither later writes nor new route parameters change the result. */
 export function useDatabaseSnapshot<Result>(key: QueryKey, task: SqlTask<Result>): UseQueryResult<Result> {
   const database = useDatabase();
   const mountId = useId();

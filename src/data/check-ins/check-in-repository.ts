@@ -1,9 +1,9 @@
 import type { Sql } from '../database/database';
 import { deleteRecord, selectFirstRecord, selectRecords, upsertRecords, type Table } from '../database/table';
-import type { Day, DayRange } from '../dates/days';
+import { addDays, type Day, type DayRange } from '../dates/days';
 import type { Now } from '../dates/local-time';
 import { RECORD_ERROR_KEY, validateRecord, ValidationError } from '../validation';
-import { isCheckInEmpty, symptomEntrySchema, type CheckInDraft, type SymptomEntry } from './symptom-entry';
+import { copyCheckIn, isCheckInEmpty, symptomEntrySchema, type CheckInDraft, type SymptomEntry } from './symptom-entry';
 
 export const symptomEntryTable: Table<SymptomEntry> = {
   name: 'symptom_entries',
@@ -45,6 +45,23 @@ export async function saveCheckIn(
   return entry;
 }
 
+/** Saves a copy of yesterday's check-in as today's. Returns `null` if today has one, or there is nothing to copy. */
+export async function repeatYesterdayCheckIn(sql: Sql, newId: string, now: Now): Promise<SymptomEntry | null> {
+  const yesterdayEntry = await getCheckIn(sql, addDays(now.today, -1));
+  const draft = yesterdayEntry && copyCheckIn(yesterdayEntry);
+  if (!draft || (await getCheckIn(sql, now.today))) return null;
+  return saveCheckIn(sql, { day: now.today, draft, newId }, now);
+}
+
 export function deleteCheckIn(sql: Sql, id: string): Promise<void> {
   return deleteRecord(sql, symptomEntryTable, id);
+}
+
+/** Deletes the newly saved `entry`, unless it has been edited since. */
+export async function undoCheckIn(sql: Sql, entry: SymptomEntry): Promise<void> {
+  const storedEntry = await getCheckIn(sql, entry.date);
+  if (storedEntry && storedEntry.updatedAt !== entry.updatedAt) {
+    throw new ValidationError({ [RECORD_ERROR_KEY]: 'You’ve edited this check-in since, so it stays.' });
+  }
+  await deleteCheckIn(sql, entry.id);
 }

@@ -74,3 +74,7 @@ export function listDays(range: DayRange): Day[] {
 export function isSameYear(first: Day, second: Day): boolean {
   return first.slice(0, 4) === second.slice(0, 4);
 }
+
+export function getDayOfMonth(day: Day): number {
+  return Number(day.slice(8));
+}

@@ -61,3 +61,9 @@ export async function saveFlare(sql: Sql, input: FlareInput, now: Now): Promise<
 export function deleteFlare(sql: Sql, id: string): Promise<void> {
   return deleteRecord(sql, flareTable, id);
 }
+
+/** Ends the flare `id` on `endDate`, or makes it active again with `null`. */
+export async function setFlareEndDate(sql: Sql, id: string, endDate: Day | null, now: Now): Promise<void> {
+  const flare = await getFlare(sql, id);
+  if (flare) await saveFlare(sql, { ...flare, endDate }, now);
+}

@@ -1,8 +1,10 @@
 import type { Sql } from '../database/database';
 import { deleteRecord, selectFirstRecord, selectRecords, upsertRecords, type Table } from '../database/table';
-import type { Day } from '../dates/days';
+import { addDays, type Day } from '../dates/days';
 import { validateRecord, ValidationError } from '../validation';
 import { garmentSchema, type Garment } from './garment';
+
+const RECENT_WEAR_DAY_COUNT = 30;
 
 export const garmentTable: Table<Garment> = {
   name: 'garments',
@@ -15,10 +17,12 @@ export type GarmentInput = Omit<Garment, 'area' | 'replacementMonths'> & {
   replacementMonths: number | null;
 };
 
-export interface GarmentUsage {
+interface GarmentUsage {
   dayCount: number;
   averageComfort: number | null;
 }
+
+export type GarmentWithUsage = Garment & GarmentUsage;
 
 export function getGarment(sql: Sql, id: string): Promise<Garment | null> {
   return selectFirstRecord(sql, garmentTable, 'WHERE id = ?', [id]);
@@ -29,15 +33,31 @@ export function listGarments(sql: Sql): Promise<Garment[]> {
   return selectRecords(sql, garmentTable, 'ORDER BY firstWornOn DESC, name');
 }
 
-/** Counts the entries made with `garment`, and those that typed its name since it was first worn. */
-export async function getGarmentUsage(sql: Sql, garment: Garment): Promise<GarmentUsage> {
-  const [usage] = await sql.getAllAsync<GarmentUsage>(
-    `SELECT count(DISTINCT day) AS dayCount, avg(comfort) AS averageComfort FROM care_entries
-     WHERE hoursWorn > 0
-       AND (garmentId = ? OR (garmentId IS NULL AND garment = ? COLLATE NOCASE AND day >= ?))`,
-    [garment.id, garment.name, garment.firstWornOn],
+/** Lists the garments that are not retired, the most recently worn first. */
+export function listGarmentsInUse(sql: Sql, today: Day): Promise<Garment[]> {
+  return selectRecords(
+    sql,
+    garmentTable,
+    `WHERE NOT retired
+     ORDER BY (SELECT max(date) FROM care_entries WHERE day >= ? AND garmentId = garments.id) DESC, firstWornOn DESC, name`,
+    [addDays(today, -RECENT_WEAR_DAY_COUNT)],
   );
-  return usage ?? { dayCount: 0, averageComfort: null };
+}
+
+/** Counts the entries made with each garment, and those that typed its name while it was the newest of that name. */
+export async function listGarmentsWithUsage(sql: Sql): Promise<GarmentWithUsage[]> {
+  const usages = await sql.getAllAsync<GarmentUsage & { ownerId: string | null }>(
+    `SELECT count(DISTINCT day) AS dayCount, avg(comfort) AS averageComfort,
+       coalesce(garmentId, (
+         SELECT id FROM garments WHERE name = garment COLLATE NOCASE AND firstWornOn <= day ORDER BY firstWornOn DESC
+       )) AS ownerId
+     FROM care_entries WHERE hoursWorn > 0 GROUP BY ownerId`,
+    [],
+  );
+  return (await listGarments(sql)).map((garment) => {
+    const usage = usages.find(({ ownerId }) => ownerId === garment.id);
+    return { ...garment, dayCount: usage?.dayCount ?? 0, averageComfort: usage?.averageComfort ?? null };
+  });
 }
 
 export async function saveGarment(sql: Sql, input: GarmentInput, today: Day): Promise<Garment> {

@@ -1,0 +1,41 @@
+import { getNextAppointment } from '../care/appointment-repository';
+import type { CareEntry } from '../care/care-entry';
+import { sumCompressionHours } from '../care/care-repository';
+import { getCheckIn } from '../check-ins/check-in-repository';
+import { copyCheckIn, type SymptomEntry } from '../check-ins/symptom-entry';
+import type { Sql } from '../database/database';
+import { addDays, getRangeEndingOn, type Day } from '../dates/days';
+import type { Flare } from '../flares/flare';
+import { getActiveFlare } from '../flares/flare-repository';
+import type { Garment } from '../garments/garment';
+import { listGarmentsInUse } from '../garments/garment-repository';
+import { listDayMarks, type DayMarks } from '../history/day-marks';
+import type { WearTimer } from '../wear-timer/wear-timer';
+import { getWearTimer } from '../wear-timer/wear-timer-repository';
+
+const WEEK_STRIP_DAY_COUNT = 7;
+
+export interface TodayData {
+  week: DayMarks[];
+  checkIn: SymptomEntry | null;
+  canCopyYesterday: boolean;
+  activeFlare: Flare | null;
+  garments: Garment[];
+  wearTimer: WearTimer | null;
+  compressionHours: number;
+  nextAppointment: CareEntry | null;
+}
+
+export async function loadToday(sql: Sql, today: Day): Promise<TodayData> {
+  const yesterdayCheckIn = await getCheckIn(sql, addDays(today, -1));
+  return {
+    week: await listDayMarks(sql, getRangeEndingOn(today, WEEK_STRIP_DAY_COUNT), today),
+    checkIn: await getCheckIn(sql, today),
+    canCopyYesterday: yesterdayCheckIn !== null && copyCheckIn(yesterdayCheckIn) !== null,
+    activeFlare: await getActiveFlare(sql),
+    garments: await listGarmentsInUse(sql, today),
+    wearTimer: await getWearTimer(sql),
+    compressionHours: await sumCompressionHours(sql, today),
+    nextAppointment: await getNextAppointment(sql, today),
+  };
+}

@@ -1,0 +1,66 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { CARE_TYPES } from '@/constants/vocabulary';
+import { getNextAppointment } from '@/data/care/appointment-repository';
+import { toCareDraft, toCareEntry, type CareDraft } from '@/data/care/care-draft';
+import { createCareEntry, type CareEntry } from '@/data/care/care-entry';
+import { deleteCareEntry, getCareEntry, saveCareEntry, sumCompressionHours } from '@/data/care/care-repository';
+import type { Day } from '@/data/dates/days';
+import { getTime, joinDayAndTime, readClock, type Now } from '@/data/dates/local-time';
+import { daySchema } from '@/data/field-schemas';
+import type { Garment } from '@/data/garments/garment';
+import { listGarmentsInUse } from '@/data/garments/garment-repository';
+import { useToday } from './now';
+import { useDatabaseQuery, useDatabaseSnapshot } from './queries';
+import { useServices } from './services';
+import { useWrite } from './writes';
+
+/** The route's parameters: `id` opens a stored entry, and the others prefill a new one. */
+export type CareParams = { id?: string; type?: string; day?: string; question?: string };
+
+interface CareEditor {
+  query: UseQueryResult<{ draft: CareDraft; isStored: boolean; garments: Garment[] } | null>;
+  save: (draft: CareDraft) => Promise<unknown>;
+  remove: (id: string) => Promise<void>;
+}
+
+function prefillEntry(id: string, params: CareParams, garment: Garment | undefined, now: Now): CareEntry {
+  const type = CARE_TYPES.find((candidate) => candidate === params.type) ?? 'compression';
+  const day = daySchema.safeParse(params.day).data ?? now.today;
+  return {
+    ...createCareEntry(id, type, joinDayAndTime(day, getTime(now.localDateTime))),
+    ...(garment && { garment: garment.name, garmentId: garment.id, area: garment.area }),
+    questions: params.question ? [params.question] : [],
+  };
+}
+
+export function useCareEditor(params: CareParams): CareEditor {
+  const { clock, generateId } = useServices();
+  const write = useWrite();
+  const query = useDatabaseSnapshot(['careEntry'], async (sql) => {
+    const now = readClock(clock);
+    const garments = await listGarmentsInUse(sql, now.today);
+    const entry =
+      params.id === undefined
+        ? prefillEntry(generateId(), params, garments[0], now)
+        : await getCareEntry(sql, params.id);
+    return entry && { draft: toCareDraft(entry), isStored: params.id !== undefined, garments };
+  });
+  return {
+    query,
+    save: (draft) => write((sql, now) => saveCareEntry(sql, toCareEntry(draft), now)),
+    remove: (id) => write((sql) => deleteCareEntry(sql, id)),
+  };
+}
+
+/** Returns the compression hours of `day` outside the entry `excludedId`. */
+export function useLoggedCompressionHours(day: Day, excludedId: string): number {
+  return (
+    useDatabaseQuery(['compressionHours', day, excludedId], (sql) => sumCompressionHours(sql, day, excludedId)).data ??
+    0
+  );
+}
+
+export function useNextAppointment(): UseQueryResult<CareEntry | null> {
+  const today = useToday();
+  return useDatabaseQuery(['nextAppointment', today], (sql) => getNextAppointment(sql, today));
+}

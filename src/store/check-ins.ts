@@ -1,0 +1,62 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  deleteCheckIn,
+  getCheckIn,
+  repeatYesterdayCheckIn,
+  saveCheckIn,
+  undoCheckIn,
+} from '@/data/check-ins/check-in-repository';
+import { EMPTY_CHECK_IN, toCheckInDraft, type CheckInDraft } from '@/data/check-ins/symptom-entry';
+import type { Day } from '@/data/dates/days';
+import { readClock } from '@/data/dates/local-time';
+import { daySchema } from '@/data/field-schemas';
+import { useAction, type Action } from './actions';
+import { useDatabaseSnapshot } from './queries';
+import { useServices } from './services';
+import { useShowToast } from './toast';
+import { useWrite } from './writes';
+
+export interface EditedCheckIn {
+  day: Day;
+  storedId: string | null;
+  draft: CheckInDraft;
+}
+
+interface CheckInEditor {
+  query: UseQueryResult<EditedCheckIn | null>;
+  save: (day: Day, draft: CheckInDraft) => Promise<unknown>;
+  remove: (id: string) => Promise<void>;
+}
+
+/** `requestedDay` comes from a link and defaults to today. */
+export function useCheckInEditor(requestedDay: string | undefined): CheckInEditor {
+  const { clock, generateId } = useServices();
+  const write = useWrite();
+  const query = useDatabaseSnapshot(['checkIn'], async (sql): Promise<EditedCheckIn | null> => {
+    const { today } = readClock(clock);
+    const day = requestedDay ?? today;
+    const entry = await getCheckIn(sql, day);
+    if (entry) return { day, storedId: entry.id, draft: toCheckInDraft(entry) };
+    return daySchema.safeParse(day).success && day <= today ? { day, storedId: null, draft: EMPTY_CHECK_IN } : null;
+  });
+  return {
+    query,
+    save: (day, draft) => write((sql, now) => saveCheckIn(sql, { day, draft, newId: generateId() }, now)),
+    remove: (id) => write((sql) => deleteCheckIn(sql, id)),
+  };
+}
+
+export function useRepeatYesterday(): Action<[]> {
+  const { generateId, haptics } = useServices();
+  const write = useWrite();
+  const showToast = useShowToast();
+  return useAction(async () => {
+    const entry = await write((sql, now) => repeatYesterdayCheckIn(sql, generateId(), now));
+    if (!entry) return;
+    haptics.playSuccess();
+    showToast({
+      message: 'Saved the same as yesterday.',
+      action: { label: 'Undo', run: () => write((sql) => undoCheckIn(sql, entry)) },
+    });
+  });
+}

@@ -1,0 +1,47 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { getMonthRange, type Day } from '@/data/dates/days';
+import { listDayMarks, type DayMarks } from '@/data/history/day-marks';
+import {
+  getHistoryDay,
+  getHistoryPage,
+  type HistoryDay,
+  type HistoryPage,
+  type HistoryPageRequest,
+} from '@/data/history/history-repository';
+import { useDatabase } from './database';
+import { useToday } from './now';
+import { DATABASE_QUERY_SCOPE, useDatabaseQuery } from './queries';
+
+function joinPages({ pages }: { pages: HistoryPage[] }): HistoryDay[] {
+  return pages.flatMap((page) => page.days);
+}
+
+/** `month` is any day of the month. */
+export function useMonthMarks(month: Day): UseQueryResult<DayMarks[]> {
+  const today = useToday();
+  const range = getMonthRange(month);
+  return useDatabaseQuery(['monthMarks', range, today], (sql) => listDayMarks(sql, range, today));
+}
+
+export function useHistoryDay(day: Day): UseQueryResult<HistoryDay> {
+  const today = useToday();
+  return useDatabaseQuery(['historyDay', day, today], (sql) => getHistoryDay(sql, day, today));
+}
+
+export function useHistoryDays(request: HistoryPageRequest): UseInfiniteQueryResult<HistoryDay[]> {
+  const database = useDatabase();
+  return useInfiniteQuery({
+    queryKey: [DATABASE_QUERY_SCOPE, 'history', request],
+    queryFn: ({ pageParam }) => database.read((sql) => getHistoryPage(sql, { ...request, lastDay: pageParam })),
+    initialPageParam: request.lastDay,
+    getNextPageParam: (page) => page.nextLastDay,
+    select: joinPages,
+    placeholderData: keepPreviousData,
+    meta: { reportsErrors: true },
+  });
+}
