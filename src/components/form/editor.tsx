@@ -23,7 +23,9 @@ import { FieldError } from './field-error';
 const SAVE_FAILED_MESSAGE =
   'That didn’t save. Your changes are still here. Check your phone’s free space and try again.';
 
-export const DISCARD_CONFIRMATION = {
+export const ENTRY_DELETION_MESSAGE = 'It will also leave your trends and reports. This can’t be undone.';
+
+const DISCARD_CONFIRMATION = {
   title: 'Discard your changes?',
   message: 'What you entered here hasn’t been saved.',
   confirmLabel: 'Discard',

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { FilterChips } from '@/components/history/filter-chips';
+import { HistoryList } from '@/components/history/history-list';
+import { MonthCalendar } from '@/components/history/month-calendar';
+import { SelectedDay } from '@/components/history/selected-day';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { TabTitle } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { getMonthRange, isDayInRange, MAX_DAY, type Day } from '@/data/dates/days';
+import type { HistoryFilter } from '@/data/history/history-repository';
+import { useToday } from '@/store/now';
+
+/** Without a `month`, the calendar follows today. */
+interface Selection {
+  month?: Day;
+  day?: Day;
+}
+
+export default function HistoryScreen(): ReactNode {
+  const today = useToday();
+  const [filter, setFilter] = useState<HistoryFilter>('all');
+  const [{ month = today, day }, setSelection] = useState<Selection>({});
+  const monthRange = getMonthRange(month);
+  const isCurrentMonth = isDayInRange(today, monthRange);
+
+  function showEverything(): void {
+    setFilter('all');
+    setSelection({});
+  }
+
+  const header = (
+    <>
+      <TabTitle
+        title="History"
+        trailing={
+          <>
+            {!isCurrentMonth && (
+              <Button label="This month" variant="tinted" isCompact onPress={() => setSelection({})} />
+            )}
+            <IconButton icon={Search} label="Search notes" onPress={() => router.navigate('/search')} />
+          </>
+        }
+      />
+      <MonthCalendar
+        month={month}
+        selectedDay={day ?? null}
+        onChangeMonth={(newMonth) => setSelection({ month: newMonth })}
+        onSelectDay={(newDay) => setSelection(newDay ? { month: newDay, day: newDay } : { month })}
+      />
+      <FilterChips filter={filter} onChange={setFilter} />
+    </>
+  );
+
+  const emptyState =
+    isCurrentMonth && filter === 'all' ? (
+      <EmptyState
+        title="Your entries will appear here."
+        message="Start with today, or tap an earlier day to fill it in."
+      >
+        <Button label="Add a check-in" onPress={() => router.navigate('/check-in')} />
+      </EmptyState>
+    ) : (
+      <EmptyState title="Nothing to show" message="There are no entries like this up to the end of this month.">
+        <Button label="Show everything" variant="tinted" onPress={showEverything} />
+      </EmptyState>
+    );
+
+  return (
+    <Screen isTab isScrollable={false}>
+      <HistoryList
+        // The current month's list begins with the appointments that are coming up.
+        request={{ lastDay: isCurrentMonth ? MAX_DAY : monthRange.end, filter, searchText: '' }}
+        header={header}
+        emptyState={emptyState}
+        replacement={day && <SelectedDay day={day} filter={filter} onClear={() => setSelection({ month })} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MAX_SHORT_TEXT_LENGTH } from '@/constants/limits';
+import { SIZES, SPACING } from '@/constants/theme';
+import { TextField } from '../form/text-field';
+import { IconButton } from '../ui/icon-button';
+import { useAddQuestion } from './use-add-question';
+
+export function QuestionField(): ReactNode {
+  const [text, setText] = useState('');
+  const addition = useAddQuestion(() => setText(''));
+  const question = text.trim();
+
+  function submitQuestion(): void {
+    if (question) addition.run(question);
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.field}>
+        <TextField
+          label="New question"
+          isLabelHidden
+          placeholder="Add a question"
+          returnKeyType="done"
+          characterLimit={MAX_SHORT_TEXT_LENGTH}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={submitQuestion}
+        />
+      </View>
+      <IconButton
+        icon={Plus}
+        label="Add this question"
+        variant="tinted"
+        tone="care"
+        size={SIZES.touchTarget + SPACING.xs}
+        disabled={!question}
+        onPress={submitQuestion}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  field: { flex: 1 },
+});

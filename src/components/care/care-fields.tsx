@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CARE_TYPE_LABELS } from '@/constants/labels';
+import { SPACING } from '@/constants/theme';
+import type { CareType } from '@/constants/vocabulary';
+import type { Time } from '@/data/dates/local-time';
+import type { Garment } from '@/data/garments/garment';
+import { useToday } from '@/store/now';
+import { TimeRow } from '../form/date-time-rows';
+import { FormDateRow } from '../form/form-date-row';
+import { FormTextField, NoteCard } from '../form/form-text-field';
+import { useField } from '../form/use-field';
+import { ListCard } from '../ui/card';
+import { Chip, ChipGroup } from '../ui/chip';
+import { CARE_TYPE_ICONS } from '../ui/entry-icons';
+import { CompressionFields } from './compression-fields';
+import { QuestionsCard } from './questions-card';
+
+/** Ordered so that the chips fill their lines. */
+const TYPE_ORDER: readonly CareType[] = [
+  'compression',
+  'movement',
+  'elevation',
+  'physio',
+  'note',
+  'appointment',
+  'water_exercise',
+  'pump',
+  'mld',
+];
+
+function SessionCard({ isAppointment }: { isAppointment: boolean }): ReactNode {
+  const today = useToday();
+  const time = useField<Time>('time');
+  return (
+    <ListCard>
+      <FormDateRow name="date" label="Date" maximumDay={isAppointment ? undefined : today} />
+      {isAppointment && <TimeRow label="Time" value={time.value} onChange={time.setValue} />}
+      <View style={styles.duration}>
+        <FormTextField name="durationMin" label="Minutes" placeholder="Optional" inputMode="numeric" />
+      </View>
+    </ListCard>
+  );
+}
+
+export function CareFields({ entryId, garments }: { entryId: string; garments: Garment[] }): ReactNode {
+  const { value: type, setValue: setType } = useField<CareType>('type');
+  const noteCard = <NoteCard placeholder={type === 'note' ? 'Anything you’d like to remember' : 'Optional'} />;
+  return (
+    <>
+      <ChipGroup label="Type of care" role="radiogroup">
+        {TYPE_ORDER.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            label={CARE_TYPE_LABELS[option]}
+            icon={CARE_TYPE_ICONS[option]}
+            tone="care"
+            isOnBackground
+            isSelected={option === type}
+            onPress={() => setType(option)}
+          />
+        ))}
+      </ChipGroup>
+      {type === 'note' && noteCard}
+      {type === 'compression' ? (
+        <CompressionFields entryId={entryId} garments={garments} />
+      ) : (
+        <SessionCard isAppointment={type === 'appointment'} />
+      )}
+      {type === 'appointment' && <QuestionsCard />}
+      {type !== 'note' && noteCard}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ duration: { paddingVertical: SPACING.md } });

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { FLARE_FOLLOW_UP_DAY, MAX_LEVEL } from '@/constants/limits';
+import { SIZES, SPACING } from '@/constants/theme';
+import { countDays } from '@/data/dates/days';
+import { getDay, joinDayAndTime } from '@/data/dates/local-time';
+import { getFlareRange, type Flare } from '@/data/flares/flare';
+import { describeTriggers } from '@/data/format/descriptions';
+import { useAction } from '@/store/actions';
+import { useConfirm } from '@/store/confirmation';
+import { useCloseFlare, useEaseFlare } from '@/store/flares';
+import { useDateFormatter } from '@/store/formatting';
+import { useToday } from '@/store/now';
+import { PICKER_TIME } from '../form/date-time-rows';
+import { useDateTimePicker } from '../form/use-date-time-picker';
+import { Button } from '../ui/button';
+import { Card } from '../ui/card';
+import { FLARE_ICON } from '../ui/entry-icons';
+import { Text } from '../ui/text';
+import { createThemedStyles } from '../ui/theme';
+import { Touchable } from '../ui/touchable';
+
+function FollowUp({ flare }: { flare: Flare }): ReactNode {
+  const styles = useStyles();
+  const today = useToday();
+  const easing = useEaseFlare(flare);
+  const { openPicker, pickerSheet } = useDateTimePicker({
+    title: 'The day it eased',
+    mode: 'date',
+    value: joinDayAndTime(today, PICKER_TIME),
+    maximumDay: today,
+    onPick: (picked) => easing.run(getDay(picked)),
+  });
+  return (
+    <View style={styles.row}>
+      <Text variant="secondary" color="text" style={styles.texts}>
+        Is it still going? If so, there’s nothing to do.
+      </Text>
+      <Button label="It eased earlier" variant="surface" tone="flare" isCompact onPress={openPicker} />
+      {pickerSheet}
+    </View>
+  );
+}
+
+export function ActiveFlareCard({ flare }: { flare: Flare }): ReactNode {
+  const styles = useStyles();
+  const formatter = useDateFormatter();
+  const confirm = useConfirm();
+  const closeFlare = useCloseFlare(flare);
+  const easing = useEaseFlare(flare);
+  const dayNumber = countDays(getFlareRange(flare, useToday()));
+
+  const restarting = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Close the current flare first?',
+      message: `The flare that started on ${formatter.formatLongDay(flare.startDate)} is still going. Closing it ends it today.`,
+      confirmLabel: 'Close it and start a new one',
+      cancelLabel: 'Keep it going',
+    });
+    if (!isConfirmed) return;
+    await closeFlare();
+    router.navigate('/flare');
+  });
+
+  return (
+    <Card tone="flare" style={styles.card}>
+      <View style={styles.row}>
+        <Touchable
+          accessibilityHint="Opens the flare"
+          onPress={() => router.navigate({ pathname: '/flare', params: { id: flare.id } })}
+          style={styles.texts}
+        >
+          <Text variant="headline" color="flare">
+            Flare, day {dayNumber}
+          </Text>
+          <Text variant="secondary" numberOfLines={2}>
+            {describeTriggers(flare.triggers, flare.otherTrigger) || `Intensity ${flare.intensity} of ${MAX_LEVEL}`}
+          </Text>
+        </Touchable>
+        <Button label="It has eased" variant="surface" tone="flare" isCompact onPress={() => easing.run()} />
+      </View>
+      {dayNumber >= FLARE_FOLLOW_UP_DAY && <FollowUp flare={flare} />}
+      <View style={styles.footer}>
+        <Button
+          label="I’m having a flare"
+          icon={FLARE_ICON}
+          variant="text"
+          tone="flare"
+          isCompact
+          onPress={restarting.run}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { paddingBottom: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  footer: { alignItems: 'flex-start', borderTopWidth: 1, borderTopColor: `${colors.flare}33` },
+}));

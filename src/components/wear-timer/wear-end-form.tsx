@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { getDay, getTime, joinDayAndTime } from '@/data/dates/local-time';
+import { getTimerStart, resolveWearEnd } from '@/data/wear-timer/wear-hours';
+import type { WearTimer } from '@/data/wear-timer/wear-timer';
+import { useDateFormatter } from '@/store/formatting';
+import { useToday } from '@/store/now';
+import { DateRow, TimeRow } from '../form/date-time-rows';
+import { useValidatedAction } from '../form/use-validated-action';
+import { Button } from '../ui/button';
+import { ListCard } from '../ui/card';
+import { Text } from '../ui/text';
+
+interface WearEndFormProps {
+  timer: WearTimer;
+  nowInstant: string;
+  onSubmit: (endedAt: string) => void;
+}
+
+export function WearEndForm({ timer, nowInstant, onSubmit }: WearEndFormProps): ReactNode {
+  const today = useToday();
+  const formatter = useDateFormatter();
+  const start = getTimerStart(timer);
+  // The end starts out equal to the start, which is refused, so no hours are invented.
+  const [day, setDay] = useState(getDay(start));
+  const [time, setTime] = useState(getTime(start));
+  const submission = useValidatedAction(async () =>
+    onSubmit(resolveWearEnd(timer, joinDayAndTime(day, time), nowInstant)),
+  );
+
+  return (
+    <>
+      <Text color="textSecondary">
+        The timer has been running since {formatter.formatLongDay(getDay(start))} at{' '}
+        {formatter.formatTime(getTime(start))}.
+      </Text>
+      <ListCard>
+        <DateRow label="Day" value={day} onChange={setDay} maximumDay={today} />
+        <TimeRow label="Time" value={time} onChange={setTime} error={submission.error} />
+      </ListCard>
+      <Button label="Continue" onPress={submission.run} />
+      <Button label="It came off just now" variant="tinted" onPress={() => onSubmit(nowInstant)} />
+    </>
+  );
+}
