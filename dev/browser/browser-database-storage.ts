@@ -1,20 +1,36 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { DatabaseStorage } from '@/api/device/database-storage';
 import type { Sql } from '@/data/database/database';
 import { createOption, type Option } from '../stand-ins/option';
 
+const FILE_NAME_KEY = 'databaseFileName';
+const DEFAULT_FILE_NAME = 'lulltide.db';
+const ALTERNATE_FILE_NAME = 'lulltide-alternate.db';
+
 interface BrowserDatabaseStorage extends DatabaseStorage {
   options: { state: Option<'working' | 'full' | 'unreadable'> };
+}
+
+/** The browser cannot rename a database, so the current file and the archived one swap between two names. */
+function getFileNames(): { current: string; archived: string } {
+  const current = localStorage.getItem(FILE_NAME_KEY) ?? DEFAULT_FILE_NAME;
+  return { current, archived: current === DEFAULT_FILE_NAME ? ALTERNATE_FILE_NAME : DEFAULT_FILE_NAME };
 }
 
 /** The browser build of expo-sqlite, with faults that the developer menu can turn on. */
 export function createBrowserDatabaseStorage(): BrowserDatabaseStorage {
   const state = createOption('Database', ['working', 'full', 'unreadable']);
   const rejectWithState = (): Promise<never> => Promise.reject(new Error(`Option Database is ${state.get()}`));
+  let currentConnection: SQLiteDatabase | null = null;
+
   return {
     options: { state },
+    excludeFromCloudBackup: () => undefined,
+    hasDatabase: () => localStorage.getItem(FILE_NAME_KEY) !== null,
     async openConnection(): Promise<Sql> {
-      const connection = await openDatabaseAsync('lulltide.db');
+      const { current } = getFileNames();
+      const connection = (currentConnection ??= await openDatabaseAsync(current));
+      localStorage.setItem(FILE_NAME_KEY, current);
       return {
         execAsync: (source) => connection.execAsync(source),
         runAsync: (source, parameters) =>
@@ -23,5 +39,16 @@ export function createBrowserDatabaseStorage(): BrowserDatabaseStorage {
           state.get() === 'unreadable' ? rejectWithState() : connection.getAllAsync(source, parameters),
       };
     },
+    async replaceDatabase(populate) {
+      const { archived } = getFileNames();
+      await deleteDatabaseAsync(archived);
+      const replacement = await openDatabaseAsync(archived);
+      await populate(replacement).finally(() => replacement.closeAsync());
+      await currentConnection?.closeAsync();
+      currentConnection = null;
+      localStorage.setItem(FILE_NAME_KEY, archived);
+      state.set('working');
+    },
+    deleteArchivedDatabases: () => deleteDatabaseAsync(getFileNames().archived),
   };
 }

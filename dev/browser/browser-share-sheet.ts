@@ -1,8 +1,13 @@
 import type { ShareSheet } from '@/api/device/share-sheet';
+import { createOption, type Option } from '../stand-ins/option';
+
+const state = createOption('Share sheet', ['working', 'fails']);
 
 /** Downloads the file. The browser stand-ins give URIs as `<blob URL>#<file name>`. */
-export const browserShareSheet: ShareSheet = {
+export const browserShareSheet: ShareSheet & { options: { state: Option } } = {
+  options: { state },
   async shareFile(uri) {
+    if (state.get() === 'fails') throw new Error('Option Share sheet is fails');
     const [href = '', download = ''] = uri.split('#');
     Object.assign(document.createElement('a'), { href, download }).click();
   },
