@@ -1,6 +1,8 @@
-import type { Database } from '@/data/database/database';
+import type { Services } from '@/api/services';
+import type { Database, SqlTask } from '@/data/database/database';
 import { NewerDatabaseError, openDatabase } from '@/data/database/open-database';
 import { defineStore } from './define-store';
+import { runIndependentSteps } from './independent-steps';
 
 export type DatabaseConnection =
   | { status: 'opening' }
@@ -10,19 +12,43 @@ export type DatabaseConnection =
 interface DatabaseState {
   connection: DatabaseConnection;
   connectDatabase: () => Promise<void>;
+  /** Archives the database file and continues with a new one, which `populate` fills in one transaction. */
+  replaceDatabase: (populate: SqlTask<unknown>) => Promise<void>;
 }
 
-export const useDatabaseStore = defineStore<DatabaseState>(({ databaseStorage, crashReporter }) => (set) => ({
+/** A step that fails is reported and does not keep the user from her entries. */
+async function prepareStorage({ databaseStorage, fileStorage, secureStorage, crashReporter }: Services): Promise<void> {
+  await runIndependentSteps(crashReporter, [
+    () => databaseStorage.excludeFromCloudBackup(),
+    // An app that received an export can read it after the share sheet closes, so it is kept until now.
+    () => fileStorage.deleteExports(),
+    async () => {
+      // The iOS keychain outlives an uninstall.
+      if (databaseStorage.hasDatabase()) return;
+      await Promise.all([secureStorage.deleteItem('appLock'), secureStorage.deleteItem('entitlement')]);
+    },
+  ]);
+}
+
+export const useDatabaseStore = defineStore<DatabaseState>((services) => (set, get) => ({
   connection: { status: 'opening' },
   async connectDatabase() {
+    await prepareStorage(services);
     try {
-      const database = await openDatabase(await databaseStorage.openConnection());
+      const database = await openDatabase(await services.databaseStorage.openConnection());
       set({ connection: { status: 'open', database } });
     } catch (error) {
-      crashReporter.reportError(error);
+      services.crashReporter.reportError(error);
       const reason = error instanceof NewerDatabaseError ? 'newerVersion' : 'unreadable';
       set({ connection: { status: 'failed', reason } });
     }
+  },
+  async replaceDatabase(populate) {
+    await services.databaseStorage.replaceDatabase(async (sql) => {
+      await (await openDatabase(sql)).write(populate);
+    });
+    set({ connection: { status: 'opening' } });
+    await get().connectDatabase();
   },
 }));
 

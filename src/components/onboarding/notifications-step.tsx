@@ -1,7 +1,9 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Bell from 'lucide-react-native/icons/bell';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useCompleteOnboarding } from '@/store/onboarding';
+import { RestoreSheet } from '../backup/restore-sheet';
 import { Button } from '../ui/button';
 import { ListCard } from '../ui/card';
 import { ListRow } from '../ui/list-row';
@@ -10,6 +12,7 @@ import { OnboardingStep } from './onboarding-step';
 
 export function NotificationsStep({ onBack }: { onBack: () => void }): ReactNode {
   const completion = useCompleteOnboarding();
+  const [isRestoreOpen, setIsRestoreOpen] = useState(false);
   useBackHandler(onBack);
   return (
     <OnboardingStep
@@ -36,7 +39,14 @@ export function NotificationsStep({ onBack }: { onBack: () => void }): ReactNode
           title="Moving to a new phone"
           subtitle="Your phone’s cloud backup doesn’t carry your entries. Export them from Settings, then restore that file."
         />
+        <ListRow
+          icon={ArchiveRestore}
+          tone="primary"
+          title="Restore from a backup"
+          onPress={() => setIsRestoreOpen(true)}
+        />
       </ListCard>
+      {isRestoreOpen && <RestoreSheet mode="merge" onClose={() => setIsRestoreOpen(false)} />}
     </OnboardingStep>
   );
 }

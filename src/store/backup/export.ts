@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { getBackupFileName } from '@/data/backup/backup';
+import { createBackup } from '@/data/backup/create-backup';
+import { describeLastExport, needsExportSuggestion } from '@/data/backup/export-status';
+import { readClock } from '@/data/dates/local-time';
+import { useAction, type Action } from '../actions';
+import { useDatabase } from '../database';
+import { useNow, useToday } from '../now';
+import { useDatabaseQuery } from '../queries';
+import { useServices } from '../services';
+import { useSettings, useUpdateSettings } from '../settings';
+import { useRunWithSystemUi } from '../system-ui';
+import { useShowToast } from '../toast';
+
+const EXPORT_FAILED_MESSAGE = 'The export didn’t finish. Check that your phone has free space, then try again.';
+
+interface ExportFlow {
+  /** Set once the share sheet has closed, which does not tell whether the file was saved. */
+  sharedFileName: string | null;
+  sharing: Action<[]>;
+  /** Records the shared file as the last export. */
+  confirmation: Action<[]>;
+}
+
+export function useExportFlow(onConfirmed: () => void): ExportFlow {
+  const { clock, fileStorage, shareSheet, haptics } = useServices();
+  const database = useDatabase();
+  const runWithSystemUi = useRunWithSystemUi();
+  const updateSettings = useUpdateSettings();
+  const showToast = useShowToast();
+  const [sharedFile, setSharedFile] = useState<{ name: string; exportedAt: string } | null>(null);
+
+  const sharing = useAction(async () => {
+    const { instant, today } = readClock(clock);
+    const name = getBackupFileName(today);
+    const backup = await database.read((sql) => createBackup(sql, instant));
+    const uri = fileStorage.writeExport(name, JSON.stringify(backup));
+    await runWithSystemUi(() => shareSheet.shareFile(uri, 'json'));
+    setSharedFile({ name, exportedAt: instant });
+  }, EXPORT_FAILED_MESSAGE);
+
+  const confirmation = useAction(async () => {
+    if (!sharedFile) return;
+    await updateSettings({ lastExportedAt: sharedFile.exportedAt });
+    haptics.playSuccess();
+    onConfirmed();
+    showToast({ message: 'Export complete' });
+  });
+
+  return { sharedFileName: sharedFile?.name ?? null, sharing, confirmation };
+}
+
+export function useLastExportDescription(): string {
+  return describeLastExport(useSettings().lastExportedAt, useNow());
+}
+
+export function useExportSuggestion(): { isShown: boolean; dismissal: Action<[]> } {
+  const { clock } = useServices();
+  const today = useToday();
+  const updateSettings = useUpdateSettings();
+  const { data: isShown = false } = useDatabaseQuery(['exportSuggestion', today], (sql) =>
+    needsExportSuggestion(sql, { today, timeZone: clock.getTimeZone() }),
+  );
+  return { isShown, dismissal: useAction(() => updateSettings({ exportSuggestionDismissedOn: today })) };
+}
