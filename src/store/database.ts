@@ -11,6 +11,7 @@ export type DatabaseConnection =
 
 interface DatabaseState {
   connection: DatabaseConnection;
+  replacementCount: number;
   connectDatabase: () => Promise<void>;
   /** Archives the database file and continues with a new one, which `populate` fills in one transaction. */
   replaceDatabase: (populate: SqlTask<unknown>) => Promise<void>;
@@ -32,6 +33,7 @@ async function prepareStorage({ databaseStorage, fileStorage, secureStorage, cra
 
 export const useDatabaseStore = defineStore<DatabaseState>((services) => (set, get) => ({
   connection: { status: 'opening' },
+  replacementCount: 0,
   async connectDatabase() {
     await prepareStorage(services);
     try {
@@ -47,7 +49,7 @@ export const useDatabaseStore = defineStore<DatabaseState>((services) => (set, g
     await services.databaseStorage.replaceDatabase(async (sql) => {
       await (await openDatabase(sql)).write(populate);
     });
-    set({ connection: { status: 'opening' } });
+    set({ connection: { status: 'opening' }, replacementCount: get().replacementCount + 1 });
     await get().connectDatabase();
   },
 }));

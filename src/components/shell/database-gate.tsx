@@ -14,10 +14,12 @@ function SettingsGate({ children }: { children: ReactNode }): ReactNode {
 /** Renders `children` once the database is open and the settings are loaded, or else the recovery screen. */
 export function DatabaseGate({ children }: { children: ReactNode }): ReactNode {
   const connection = useDatabaseStore((state) => state.connection);
+  const replacementCount = useDatabaseStore((state) => state.replacementCount);
   const connectDatabase = useDatabaseStore((state) => state.connectDatabase);
   useEffect(() => void connectDatabase(), [connectDatabase]);
 
   if (connection.status === 'opening') return null;
   if (connection.status === 'failed') return <RecoveryScreen reason={connection.reason} onRetry={connectDatabase} />;
-  return <SettingsGate>{children}</SettingsGate>;
+  // The key reloads the settings after the database that failed to give them has been replaced.
+  return <SettingsGate key={replacementCount}>{children}</SettingsGate>;
 }

@@ -1,0 +1,173 @@
+import { screen } from 'expo-router/testing-library';
+import { createFakePickedFile } from '@dev/stand-ins/fake-file-storage';
+import { chooseBackup, deleteAllData, shareExport } from '@dev/testing/backup-actions';
+import { buildBackup, buildRunningTimer, FOUR_MONTHS_JSON, PDF_BYTES } from '@dev/testing/backups';
+import { createFakeServices } from '@dev/testing/fake-services';
+import { launchApp, renderApp, type LaunchedApp } from '@dev/testing/launch-app';
+import {
+  buildCareEntry,
+  buildCheckIn,
+  buildCompression,
+  buildFlare,
+  buildGarment,
+  buildReminder,
+  NOW,
+} from '@dev/testing/records';
+import { failWrites, pressButton, pressButtonTwice, pressControl } from '@dev/testing/user-actions';
+import { createBackup } from '@/data/backup/create-backup';
+
+const RECORDS = {
+  symptomEntries: [buildCheckIn({ pain: 0, impact: 7, note: 'pain <3 & "ok" </td> 🌊\n100% a_b' })],
+  flares: [buildFlare()],
+  careEntries: [
+    buildCompression({ garmentId: 'garment', hoursWorn: 20 }),
+    buildCareEntry({ type: 'pump', durationMin: 45 }),
+    buildCareEntry({ type: 'water_exercise' }),
+  ],
+  garments: [buildGarment({ id: 'garment' })],
+  reminders: [buildReminder({ enabled: false })],
+  wearTimers: [buildRunningTimer({ startedAt: NOW.instant })],
+};
+
+function launchSettings(records = {}) {
+  return launchApp({ url: '/settings', records });
+}
+
+function readData(app: LaunchedApp) {
+  return app.readDatabase((sql) => createBackup(sql, NOW.instant));
+}
+
+test('export, delete all and restore return every record, with the reminder still disabled', async () => {
+  const app = await launchSettings(RECORDS);
+  const json = await shareExport(app.services);
+  await pressButton('Yes, it’s saved');
+  await deleteAllData();
+
+  await chooseBackup(app.services, json);
+  await pressButton('Restore');
+
+  expect(screen.getByText('Your backup is restored')).toBeOnTheScreen();
+  expect(await readData(app)).toMatchObject(RECORDS);
+});
+
+test('the preview counts what will be added, and cancelling adds nothing', async () => {
+  const app = await launchSettings();
+
+  await chooseBackup(app.services, FOUR_MONTHS_JSON);
+
+  for (const text of [/from 20 December 2026/, '100 check-ins', '9 flares', '154 care entries']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  await pressButton('Cancel');
+  expect((await readData(app)).symptomEntries).toEqual([]);
+});
+
+test('the preview names what will be skipped and the flare that will be ended', async () => {
+  const { services } = await launchSettings(RECORDS);
+  const backup = buildBackup({
+    symptomEntries: [buildCheckIn()],
+    flares: [buildFlare({ startDate: '2027-01-02' })],
+    careEntries: [buildCompression({ hoursWorn: 5 })],
+  });
+
+  await chooseBackup(services, JSON.stringify(backup));
+
+  expect(screen.getByText(/^1 item you already have/)).toBeOnTheScreen();
+  expect(screen.getByText('1 compression entry that would take a day past 24 hours.')).toBeOnTheScreen();
+  expect(screen.getByText(/flare from 2 January 2027 will be added as ended on 5 January 2027/)).toBeOnTheScreen();
+});
+
+test('a backup that was restored before has nothing new to add', async () => {
+  const { services } = await launchSettings();
+  await chooseBackup(services, FOUR_MONTHS_JSON);
+  await pressButton('Restore');
+
+  await chooseBackup(services, FOUR_MONTHS_JSON);
+
+  expect(screen.getByRole('heading', { name: 'Nothing new to add' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
+});
+
+test.each([
+  ['This backup is from a newer Lulltide', JSON.stringify({ ...JSON.parse(FOUR_MONTHS_JSON), formatVersion: 2 })],
+  ['This backup is damaged or cut short', FOUR_MONTHS_JSON.slice(0, -100)],
+  ['This isn’t a Lulltide backup', PDF_BYTES],
+  ['Part of this backup isn’t valid', JSON.stringify(buildBackup({ flares: [buildFlare({ intensity: 6 })] }))],
+  ['This file is too large', new Uint8Array(60_000_000)],
+])('a refused file shows "%s" and changes nothing', async (title, content) => {
+  const app = await launchSettings(RECORDS);
+  const dataBefore = await readData(app);
+
+  await chooseBackup(app.services, content);
+
+  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  expect(await readData(app)).toEqual(dataBefore);
+});
+
+test('another file can be chosen after a refusal', async () => {
+  const { services } = await launchSettings();
+  await chooseBackup(services, PDF_BYTES);
+  services.fileStorage.pickedFile = createFakePickedFile(FOUR_MONTHS_JSON);
+
+  await pressButton('Choose another file');
+
+  expect(screen.getByText('100 check-ins')).toBeOnTheScreen();
+});
+
+test('a cancelled picker returns to the sheet without a message', async () => {
+  await launchSettings();
+  await pressButton('Restore from a backup');
+
+  await pressButton('Choose a file');
+
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+  expect(screen.queryByText(/couldn’t be opened/)).toBeNull();
+});
+
+test('a file that cannot be read is reported, and its temporary copy is deleted', async () => {
+  const { services } = await launchSettings();
+  const deleteTemporaryCopy = jest.fn();
+  services.fileStorage.pickedFile = { sizeBytes: 1, readBytes: () => Promise.reject(new Error()), deleteTemporaryCopy };
+  await pressButton('Restore from a backup');
+
+  await pressButton('Choose a file');
+
+  expect(screen.getByText(/That file couldn’t be opened/)).toBeOnTheScreen();
+  expect(deleteTemporaryCopy).toHaveBeenCalledTimes(1);
+});
+
+test('a failed restore is shown and can be tried again from the preview', async () => {
+  const app = await launchSettings();
+  await chooseBackup(app.services, FOUR_MONTHS_JSON);
+  const allowWrites = await failWrites(app.services);
+
+  await pressButton('Restore');
+
+  expect(screen.getByText(/The restore didn’t finish, and nothing was changed/)).toBeOnTheScreen();
+  allowWrites();
+  await pressButton('Restore');
+  expect((await readData(app)).symptomEntries).toHaveLength(100);
+});
+
+test('a double press restores once', async () => {
+  const { services } = await launchSettings();
+  await chooseBackup(services, FOUR_MONTHS_JSON);
+
+  await pressButtonTwice('Restore');
+
+  expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+});
+
+test('a backup can be restored during onboarding', async () => {
+  const app = await renderApp(createFakeServices());
+  await pressButton('I understand');
+  await pressControl('radio', 'Suspected');
+  await pressButton('Continue');
+
+  await chooseBackup(app.services, FOUR_MONTHS_JSON);
+  await pressButton('Restore');
+  await pressButton('Not now');
+
+  expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+  expect((await readData(app)).symptomEntries).toHaveLength(100);
+});
