@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING } from '@/constants/theme';
+import type { LibraryItem } from '@/data/routines/library';
+import { describeRoutine } from '@/data/routines/routine-text';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
+import { DownloadButton } from './download-button';
+import { Thumbnail } from './media-frame';
+import { openRoutine } from './open-routine';
+import { RoutineStatus } from './routine-status';
+
+interface RoutineRowProps {
+  item: LibraryItem;
+  isLocked: boolean;
+  isReachable: boolean;
+}
+
+export function RoutineRow({ item, isLocked, isReachable }: RoutineRowProps): ReactNode {
+  const { routine, media } = item;
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={() => openRoutine(routine.id)} style={styles.link}>
+        <Thumbnail uri={media.thumbnailUri} style={styles.thumbnail} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{routine.title}</Text>
+          <Text variant="secondary">{`${describeRoutine(media.routine)}${isLocked ? ' · Plus' : ''}`}</Text>
+          <RoutineStatus item={item} isReachable={isReachable} />
+        </View>
+      </Touchable>
+      <DownloadButton item={item} isReachable={isReachable} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  thumbnail: { width: '33%', maxWidth: 96, borderRadius: RADII.field },
+  texts: { flex: 1 },
+});

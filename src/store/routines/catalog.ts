@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+import { CATALOG_STALE_TIME_MS } from '@/constants/routines';
+import type { Routine } from '@/data/routines/routine';
+import { saveCachedRoutines } from '@/data/routines/routine-repository';
+import { useOnForeground } from '../app-lifecycle';
+import { useServices } from '../services';
+import { useWrite } from '../writes';
+
+export interface RemoteCatalog {
+  /** The last reply of this launch. */
+  routines: Routine[] | undefined;
+  /** False from a failed request until a successful one. */
+  isReachable: boolean;
+  isFetching: boolean;
+  refreshCatalog: () => void;
+}
+
+/** Requests the catalog and caches it: on mount and on foreground if stale, and whenever the connection changes. */
+export function useRemoteCatalog(): RemoteCatalog {
+  const { catalogClient, crashReporter, network } = useServices();
+  const write = useWrite();
+  const { data, isError, errorUpdateCount, isFetching, isStale, refetch } = useQuery({
+    queryKey: ['routine-catalog'],
+    async queryFn() {
+      const routines = await catalogClient.listRoutines();
+      // On a full disk the reply is still shown and streamed.
+      await write((sql) => saveCachedRoutines(sql, routines)).catch(crashReporter.reportError);
+      return routines;
+    },
+    staleTime: CATALOG_STALE_TIME_MS,
+  });
+  const refreshCatalog = useCallback(() => void refetch({ cancelRefetch: false }), [refetch]);
+
+  useEffect(() => network.subscribe(refreshCatalog), [network, refreshCatalog]);
+  useOnForeground(() => {
+    if (isStale || isError) refreshCatalog();
+  });
+
+  // A query without data leaves the error state while it retries.
+  const hasFailed = data === undefined ? errorUpdateCount > 0 : isError;
+  return { routines: data, isReachable: !hasFailed, isFetching, refreshCatalog };
+}
