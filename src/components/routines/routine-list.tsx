@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { Fragment, useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ROUTINE_CATEGORY_LABELS } from '@/constants/routines';
 import { SPACING } from '@/constants/theme';
@@ -25,8 +25,12 @@ import { RoutineRow } from './routine-row';
 export function RoutineList({ catalog, stored }: { catalog: RemoteCatalog; stored: StoredRoutines }): ReactNode {
   const hasPlus = useHasPlus();
   const { lastPlayedRoutineId } = useSettings();
+  const isFocused = useIsFocused();
+  const deleteOrphanFiles = useDeleteOrphanFiles();
   // While this list has focus nothing is playing, so the file of a replaced download is not in use.
-  useFocusEffect(useDeleteOrphanFiles());
+  useEffect(() => {
+    if (isFocused) deleteOrphanFiles();
+  }, [isFocused, deleteOrphanFiles, stored.downloads]);
 
   const items = buildLibrary(catalog.routines ?? stored.cachedRoutines, stored.downloads);
   if (items.length === 0) {

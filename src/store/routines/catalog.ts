@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { CATALOG_STALE_TIME_MS } from '@/constants/routines';
 import type { Routine } from '@/data/routines/routine';
@@ -6,6 +6,8 @@ import { saveCachedRoutines } from '@/data/routines/routine-repository';
 import { useOnForeground } from '../app-lifecycle';
 import { useServices } from '../services';
 import { useWrite } from '../writes';
+
+const CATALOG_QUERY_KEY = ['routine-catalog'];
 
 export interface RemoteCatalog {
   /** The last reply of this launch. */
@@ -19,9 +21,10 @@ export interface RemoteCatalog {
 /** Requests the catalog and caches it: on mount and on foreground if stale, and whenever the connection changes. */
 export function useRemoteCatalog(): RemoteCatalog {
   const { catalogClient, crashReporter, network } = useServices();
+  const queryClient = useQueryClient();
   const write = useWrite();
   const { data, isError, errorUpdateCount, isFetching, isStale, refetch } = useQuery({
-    queryKey: ['routine-catalog'],
+    queryKey: CATALOG_QUERY_KEY,
     async queryFn() {
       const routines = await catalogClient.listRoutines();
       // On a full disk the reply is still shown and streamed.
@@ -32,7 +35,11 @@ export function useRemoteCatalog(): RemoteCatalog {
   });
   const refreshCatalog = useCallback(() => void refetch({ cancelRefetch: false }), [refetch]);
 
-  useEffect(() => network.subscribe(refreshCatalog), [network, refreshCatalog]);
+  useEffect(
+    // A request in flight says nothing about the new connection, so it is cancelled first.
+    () => network.subscribe(() => void queryClient.cancelQueries({ queryKey: CATALOG_QUERY_KEY }).then(refreshCatalog)),
+    [network, queryClient, refreshCatalog],
+  );
   useOnForeground(() => {
     if (isStale || isError) refreshCatalog();
   });

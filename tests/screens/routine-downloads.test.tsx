@@ -1,0 +1,194 @@
+import { act, screen } from 'expo-router/testing-library';
+import { buildRoutine, ELEVATED_ROUTINE, PREMIUM_ROUTINE, SEATED_ROUTINE } from '@dev/stand-ins/sample-routines';
+import { launchApp, settleApp, type LaunchedApp } from '@dev/testing/launch-app';
+import { advancePlayback, advanceTimers, downloadRoutine, startRoutine } from '@dev/testing/routine-actions';
+import { failWrites, pressButton, pressButtonTwice } from '@dev/testing/user-actions';
+import { listDownloads } from '@/data/routines/routine-repository';
+
+const url = '/routines';
+const DOWNLOAD_LABEL = `Download ${SEATED_ROUTINE.title}`;
+const NOTHING_STORED = { versions: [], fileCount: 0 };
+
+async function readStorage(app: LaunchedApp) {
+  return {
+    versions: (await app.readDatabase(listDownloads)).map(({ routine }) => routine.version),
+    fileCount: (await app.services.downloadStorage.listFileNames()).length,
+  };
+}
+
+async function launchAndPressDownload(state: 'slow' | 'stalls' | 'fails' | 'truncates') {
+  const app = await launchApp({ url });
+  app.services.downloadStorage.options.transfer.set(state);
+  await pressButton(DOWNLOAD_LABEL);
+  return app;
+}
+
+async function launchWithStaleDownload() {
+  const app = await launchApp({ url });
+  await downloadRoutine(SEATED_ROUTINE);
+  const steps = SEATED_ROUTINE.steps.map((step) => ({ ...step, cue: 'A revised cue.' }));
+  app.services.routineServer.routines = [buildRoutine({ version: 2, steps })];
+  return app.relaunch(url);
+}
+
+test('a download shows its progress and then counts as downloaded', async () => {
+  const app = await launchAndPressDownload('slow');
+
+  await advanceTimers(2000);
+  expect(screen.getByText('Downloading, 50%')).toBeOnTheScreen();
+  await advanceTimers(2000);
+
+  expect(screen.getByText('Downloaded')).toBeOnTheScreen();
+  expect(await readStorage(app)).toEqual({ versions: [1], fileCount: 2 });
+});
+
+test('a double press downloads once', async () => {
+  const { services } = await launchApp({ url });
+
+  await pressButtonTwice(DOWNLOAD_LABEL);
+
+  expect(services.routineServer.downloadedUrls).toEqual([SEATED_ROUTINE.thumbUrl, SEATED_ROUTINE.videoUrl]);
+});
+
+test('cancelling stores nothing and shows no error', async () => {
+  const app = await launchAndPressDownload('stalls');
+
+  await pressButton(`Cancel download of ${SEATED_ROUTINE.title}`);
+
+  expect(await readStorage(app)).toEqual(NOTHING_STORED);
+  expect(screen.getByRole('button', { name: DOWNLOAD_LABEL })).toBeOnTheScreen();
+  expect(screen.queryByText(/didn’t download/)).toBeNull();
+});
+
+test.each(['fails', 'truncates'] as const)('a download that %s stores nothing and says so', async (state) => {
+  const app = await launchAndPressDownload(state);
+
+  expect(screen.getByText(/didn’t download/)).toBeOnTheScreen();
+  expect(await readStorage(app)).toEqual(NOTHING_STORED);
+});
+
+test('a stalled download fails after 10 seconds and can be retried', async () => {
+  const app = await launchAndPressDownload('stalls');
+
+  await advanceTimers(10_000);
+  app.services.downloadStorage.options.transfer.set('working');
+  await pressButton('Try again');
+
+  expect(await readStorage(app)).toEqual({ versions: [1], fileCount: 2 });
+});
+
+test('free space must exceed the file size', async () => {
+  const { services } = await launchApp({ url });
+  jest.spyOn(services.downloadStorage, 'getAvailableBytes').mockReturnValue(SEATED_ROUTINE.sizeBytes);
+
+  await pressButton(DOWNLOAD_LABEL);
+
+  expect(screen.getByText(/This routine needs 2 MB/)).toBeOnTheScreen();
+  expect(services.routineServer.downloadedUrls).toEqual([]);
+});
+
+test('a failed database write deletes the downloaded files', async () => {
+  const app = await launchApp({ url });
+  await failWrites(app.services);
+
+  await pressButton(DOWNLOAD_LABEL);
+
+  expect(screen.getByText(/That didn’t save/)).toBeOnTheScreen();
+  expect(await readStorage(app)).toEqual(NOTHING_STORED);
+});
+
+test('the partial file of an interrupted launch is deleted', async () => {
+  const app = await launchAndPressDownload('stalls');
+
+  await app.relaunch(url);
+
+  expect(await readStorage(app)).toEqual(NOTHING_STORED);
+});
+
+test('removing a download deletes its row and files', async () => {
+  const app = await launchApp({ url });
+  await downloadRoutine(SEATED_ROUTINE);
+
+  await pressButton(`Remove download of ${SEATED_ROUTINE.title}`);
+  await pressButton('Remove');
+
+  expect(await readStorage(app)).toEqual(NOTHING_STORED);
+  expect(screen.queryByText('Downloaded')).toBeNull();
+});
+
+test('deleting all files aborts a download in progress', async () => {
+  const app = await launchAndPressDownload('slow');
+
+  act(() => app.services.downloadStorage.deleteAllFiles());
+  await settleApp();
+  await advanceTimers(5000);
+
+  expect(await readStorage(app)).toEqual(NOTHING_STORED);
+  expect(screen.queryByText(/didn’t download|Downloading/)).toBeNull();
+});
+
+test('a download whose file is missing is offered again', async () => {
+  const app = await launchApp({ url });
+  await downloadRoutine(SEATED_ROUTINE);
+  app.services.downloadStorage.deleteAllFiles();
+
+  await app.relaunch(url);
+
+  expect(screen.getByRole('button', { name: DOWNLOAD_LABEL })).toBeOnTheScreen();
+});
+
+test('a stale download plays with its own cues', async () => {
+  const { services } = await launchWithStaleDownload();
+  expect(screen.getByText('Update available')).toBeOnTheScreen();
+
+  await startRoutine(SEATED_ROUTINE);
+  await advancePlayback(services, 10);
+
+  expect(screen.getByText('Breathe in toward your hand.')).toBeOnTheScreen();
+});
+
+test('an update replaces the stale download and its files', async () => {
+  const app = await launchWithStaleDownload();
+
+  await pressButton(`Update ${SEATED_ROUTINE.title}`);
+
+  expect(await readStorage(app)).toEqual({ versions: [2], fileCount: 2 });
+});
+
+test('a failed update keeps the stale download', async () => {
+  const app = await launchWithStaleDownload();
+  app.services.downloadStorage.options.transfer.set('fails');
+
+  await pressButton(`Update ${SEATED_ROUTINE.title}`);
+
+  expect(await readStorage(app)).toEqual({ versions: [1], fileCount: 2 });
+});
+
+test('a download stays listed after its routine leaves the catalog', async () => {
+  const app = await launchApp({ url });
+  await downloadRoutine(ELEVATED_ROUTINE);
+  app.services.routineServer.routines = [SEATED_ROUTINE];
+
+  await app.relaunch(url);
+
+  expect(screen.getByText(ELEVATED_ROUTINE.title)).toBeOnTheScreen();
+});
+
+test('downloading a locked routine opens the Paywall and fetches nothing', async () => {
+  const app = await launchApp({ url });
+
+  await pressButton(`Download ${PREMIUM_ROUTINE.title} with Plus`);
+
+  expect(app.getPathname()).toBe('/paywall');
+  expect(app.services.routineServer.downloadedUrls).toEqual([]);
+});
+
+test('a premium download is locked after the subscription ends', async () => {
+  const app = await launchApp({ url, hasPlus: true });
+  await downloadRoutine(PREMIUM_ROUTINE);
+  app.services.billing.options.subscription.set('none');
+
+  await app.relaunch(`/routine?id=${PREMIUM_ROUTINE.id}`);
+
+  expect(screen.getByRole('heading', { name: 'Lulltide Plus' })).toBeOnTheScreen();
+});
