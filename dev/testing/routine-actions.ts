@@ -4,6 +4,8 @@ import type { FakeServices } from './fake-services';
 import { settleApp } from './launch-app';
 import { pressButton } from './user-actions';
 
+const DOUBLE_PRESS_INTERVAL_MS = 500;
+
 /** Opens `routine` from its row in the list. */
 export async function openRoutine(routine: Routine) {
   // The featured card, which comes first, can have the same title.
@@ -15,6 +17,7 @@ export async function openRoutine(routine: Routine) {
 export async function startRoutine(routine: Routine) {
   await openRoutine(routine);
   await pressButton('I’m ready');
+  await advanceTimers(DOUBLE_PRESS_INTERVAL_MS);
 }
 
 export async function downloadRoutine(routine: Routine) {

@@ -53,6 +53,22 @@ test('a failed stream resumes from the same position', async ({ page }) => {
   await expect(page.getByText('Step 2 of 10')).toBeVisible();
 });
 
+test.describe('with the video request refused', () => {
+  test.use({ expectedConsoleError: /status of 500/ });
+
+  test('the player offers a retry, which plays', async ({ page }) => {
+    await launchApp(page, { path: '/routines' });
+    await page.route('**/*.mp4', (route) => route.fulfill({ status: 500 }));
+    await startRoutine(page, /^Heavy legs, seated/);
+    await expect(page.getByText('The video can’t play right now')).toBeVisible();
+
+    await page.unroute('**/*.mp4');
+    await pressButton(page, 'Try again');
+
+    await waitForPosition(page, 1);
+  });
+});
+
 test.describe('with the browser offline', () => {
   test.use({ expectedConsoleError: /ERR_INTERNET_DISCONNECTED/ });
 

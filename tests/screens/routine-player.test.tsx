@@ -187,6 +187,16 @@ test('stopping before anything has played returns to the safety card', async () 
   expect(screen.getByRole('button', { name: 'I’m ready' })).toBeOnTheScreen();
 });
 
+test('a second press that lands on Stop does not end the routine', async () => {
+  const { services } = await launchApp({ url });
+  await openRoutine(SEATED_ROUTINE);
+
+  await pressButton('I’m ready');
+  await pressButton('Stop');
+
+  expect(getCurrentPlayer(services).state.isPlaying).toBe(true);
+});
+
 test('a failed save keeps the offer for another try', async () => {
   const app = await launchPlayer(120);
   await pressButton('Stop');

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { STEP_SIDE_LABELS } from '@/constants/routines';
 import type { RoutineMedia } from '@/data/routines/library';
@@ -21,6 +21,8 @@ import { PlayerControls } from './player-controls';
 import { StepGuide, StepProgress } from './step-guide';
 import { VideoStage } from './video-stage';
 
+const DOUBLE_PRESS_INTERVAL_MS = 500;
+
 export interface PlaybackResult {
   playedSec: number;
   isFinished: boolean;
@@ -36,6 +38,16 @@ function MuteButton(): ReactNode {
       onPress={toggleSpokenCues.run}
     />
   );
+}
+
+/** It appears where the start button was, so it ignores the second press of a double press on that button. */
+function StopButton({ onPress }: { onPress: () => void }): ReactNode {
+  const [acceptsPresses, setAcceptsPresses] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setAcceptsPresses(true), DOUBLE_PRESS_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return <Button label="Stop" icon={Square} variant="tinted" onPress={() => acceptsPresses && onPress()} />;
 }
 
 function FailureNotice({ media }: { media: RoutineMedia }): ReactNode {
@@ -103,7 +115,7 @@ export function RoutinePlayer({ media, onEnd }: RoutinePlayerProps): ReactNode {
           ) : (
             <PlayerControls playback={playback} isLastStep={point.stepIndex === routine.steps.length - 1} />
           )}
-          <Button label="Stop" icon={Square} variant="tinted" onPress={stopRoutine} />
+          <StopButton onPress={stopRoutine} />
         </>
       }
     >

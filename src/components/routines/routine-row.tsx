@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import type { LibraryItem } from '@/data/routines/library';
 import { describeRoutine } from '@/data/routines/routine-text';
 import { Text } from '../ui/text';
@@ -28,7 +28,9 @@ export function RoutineRow({ item, isLocked, isReachable }: RoutineRowProps): Re
           <RoutineStatus item={item} isReachable={isReachable} />
         </View>
       </Touchable>
-      <DownloadButton item={item} isReachable={isReachable} />
+      <View style={styles.action}>
+        <DownloadButton item={item} isReachable={isReachable} />
+      </View>
     </View>
   );
 }
@@ -37,5 +39,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   thumbnail: { width: '33%', maxWidth: 96, borderRadius: RADII.field },
+  action: { width: SIZES.touchTarget },
   texts: { flex: 1 },
 });
