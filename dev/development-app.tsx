@@ -1,5 +1,5 @@
 import { ExpoRoot } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { create } from 'zustand';
 import type { Services } from '@/api/services';
 import { ServicesProvider } from '@/store/services';
@@ -23,7 +23,8 @@ export function relaunchWithSample(services: Services, request: SampleRequest): 
   return relaunchApp(() => loadSample(services, request));
 }
 
-export function DevelopmentApp({ services }: { services: Services }): ReactNode {
+/** ExpoRoot remounts every screen when it re-renders, so a window resize must not reach it. */
+export const DevelopmentApp = memo(function DevelopmentApp({ services }: { services: Services }): ReactNode {
   const { launchCount, isRunning } = useLaunchStore();
   if (!isRunning) return null;
   return (
@@ -31,4 +32,4 @@ export function DevelopmentApp({ services }: { services: Services }): ReactNode 
       <ExpoRoot context={routes} />
     </ServicesProvider>
   );
-}
+});

@@ -24,6 +24,9 @@ const PHONE_STYLE: CSSProperties = {
   overflow: 'hidden',
 };
 
+/** A phone draws no focus ring around a text field. */
+const INPUT_CSS = 'input:focus, textarea:focus { outline: none }';
+
 function persistOption(option: Option): void {
   const key = `option:${option.label}`;
   const storedValue = localStorage.getItem(key);
@@ -43,6 +46,7 @@ export function BrowserRoot(): ReactNode {
       <div style={isWide ? PHONE_STYLE : FILL_STYLE}>
         <DevelopmentApp services={services} />
       </div>
+      <style>{INPUT_CSS}</style>
       {isWide && <DeveloperMenu services={services} />}
     </div>
   );

@@ -6,6 +6,7 @@ import { readClock, type Now } from '@/data/dates/local-time';
 import type { Flare } from '@/data/flares/flare';
 import type { Garment } from '@/data/garments/garment';
 import type { Reminder } from '@/data/reminders/reminder';
+import type { WearTimer } from '@/data/wear-timer/wear-timer';
 import { insertRecords, type Records } from '../sample-data/insert-records';
 import { createFakeClock } from '../stand-ins/fake-clock';
 import { openSqlJsConnection } from '../stand-ins/sql-js-connection';
@@ -74,6 +75,11 @@ export function buildGarment(overrides: Partial<Garment> = {}): Garment {
 
 export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
   return { id: generateRecordId(), type: 'checkin', time: '20:00', weekdays: [1], enabled: true, ...overrides };
+}
+
+export function buildWearTimer(overrides: Partial<WearTimer> = {}): WearTimer {
+  const garment = { garmentId: 'timed-garment', garment: 'Flat-knit tights', area: 'calves' } as const;
+  return { id: generateRecordId(), startedAt: NOW.instant, timeZone: NOW.timeZone, ...garment, ...overrides };
 }
 
 /** Opens a migrated in-memory database that holds `records`. */

@@ -39,8 +39,9 @@ export async function setRating(label: string, value: number) {
   await settleApp();
 }
 
-async function pickInstant({ dateTimePicker }: FakeServices, label: string, instant: Date) {
-  await pressButton(new RegExp(`^${label}, `));
+/** Picks `localDateTime` in the date or time picker that is open. */
+export async function answerPicker({ dateTimePicker, clock }: FakeServices, localDateTime: string) {
+  const instant = toInstant(localDateTime, clock.getTimeZone());
   if (dateTimePicker.presentation === 'dialog') {
     dateTimePicker.getOpenDialog()?.resolve(instant);
     return settleApp();
@@ -50,13 +51,15 @@ async function pickInstant({ dateTimePicker }: FakeServices, label: string, inst
 }
 
 /** Picks `day` in the `DateRow` named `label`. */
-export function pickDay(services: FakeServices, label: string, day: string) {
-  return pickInstant(services, label, toInstant(`${day}T12:00`, services.clock.getTimeZone()));
+export async function pickDay(services: FakeServices, label: string, day: string) {
+  await pressButton(new RegExp(`^${label}, `));
+  await answerPicker(services, `${day}T12:00`);
 }
 
 /** Picks `time` in the `TimeRow` named `label`. */
-export function pickTime(services: FakeServices, label: string, time: string) {
-  return pickInstant(services, label, toInstant(`${TODAY}T${time}`, services.clock.getTimeZone()));
+export async function pickTime(services: FakeServices, label: string, time: string) {
+  await pressButton(new RegExp(`^${label}, `));
+  await answerPicker(services, `${TODAY}T${time}`);
 }
 
 export async function setAppState({ appLifecycle }: FakeServices, state: AppStateStatus) {

@@ -31,6 +31,13 @@ export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Picks `day` in the date row named `label`. */
+export async function pickDay(page: Page, label: string, day: string) {
+  await pressButton(page, new RegExp(`^${label}, `));
+  await page.getByRole('dialog', { name: label }).getByLabel('Date').fill(day);
+  await pressButton(page, 'Done');
+}
+
 /** Fails a test whose page logs an error, except for the messages that match `expectedConsoleError`. */
 export const test = base.extend<{ expectedConsoleError: RegExp | null }>({
   expectedConsoleError: [null, { option: true }],

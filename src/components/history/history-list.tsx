@@ -46,7 +46,7 @@ export function HistoryList({
       keyExtractor={({ day }) => day}
       renderItem={({ item }) => <DaySection historyDay={item} searchText={request.searchText} />}
       ListHeaderComponent={<View style={styles.stack}>{header}</View>}
-      ListFooterComponent={<View style={styles.stack}>{replacement || renderStatus()}</View>}
+      ListFooterComponent={<View style={[styles.stack, styles.footer]}>{replacement || renderStatus()}</View>}
       onEndReached={() => !replacement && hasNextPage && !isFetching && void fetchNextPage()}
       initialNumToRender={2}
       maxToRenderPerBatch={4}
@@ -61,4 +61,5 @@ export function HistoryList({
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xs },
   stack: { gap: SPACING.md },
+  footer: { paddingTop: SPACING.xs },
 });

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CARE_TYPE_LABELS } from '@/constants/labels';
-import { SPACING } from '@/constants/theme';
+import { GRID_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { CARE_TYPE_ICONS } from '../ui/entry-icons';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -28,7 +28,13 @@ export function CareShortcuts(): ReactNode {
           style={styles.shortcut}
         >
           <Icon source={icon} color="care" />
-          <Text variant="caption" color="text">
+          <Text
+            variant="caption"
+            color="text"
+            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {label}
           </Text>
         </Touchable>
@@ -38,11 +44,9 @@ export function CareShortcuts(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
   shortcut: {
-    // Each tile is as wide as its label needs, so large text wraps the row instead of clipping.
-    flexGrow: 1,
-    minWidth: 62,
+    flex: 1,
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 2,

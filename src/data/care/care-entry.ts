@@ -40,7 +40,10 @@ export const careEntrySchema = z
       .number(HOURS_RANGE_MESSAGE)
       .min(0, HOURS_RANGE_MESSAGE)
       .max(MAX_DAILY_COMPRESSION_HOURS, HOURS_RANGE_MESSAGE)
-      .multipleOf(COMPRESSION_HOURS_STEP, `Hours go in steps of ${COMPRESSION_HOURS_STEP}, like 7 or 7.5.`)
+      .refine(
+        (hours) => Number.isInteger(hours / COMPRESSION_HOURS_STEP),
+        `Hours go in steps of ${COMPRESSION_HOURS_STEP}, like 7 or 7.5.`,
+      )
       .nullable(),
     comfort: createLevelSchema(COMFORT_MESSAGE).nullable(),
     routineId: idSchema.nullable(),

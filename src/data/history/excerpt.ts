@@ -1,5 +1,5 @@
 /** Characters kept before a match, so that it falls within the lines that a row shows. */
-const LEADING_CONTEXT_LENGTH = 24;
+const LEADING_CONTEXT_LENGTH = 36;
 
 function normalizeForSearch(text: string): string {
   return text.toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
