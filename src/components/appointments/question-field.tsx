@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_SHORT_TEXT_LENGTH } from '@/constants/limits';
 import { SIZES, SPACING } from '@/constants/theme';
 import { TextField } from '../form/text-field';
+import { useDiscardGuard } from '../form/use-discard-guard';
 import { IconButton } from '../ui/icon-button';
 import { useAddQuestion } from './use-add-question';
 
@@ -11,6 +12,7 @@ export function QuestionField(): ReactNode {
   const [text, setText] = useState('');
   const addition = useAddQuestion(() => setText(''));
   const question = text.trim();
+  useDiscardGuard(question !== '');
 
   function submitQuestion(): void {
     if (question) addition.run(question);

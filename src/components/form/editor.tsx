@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import {
@@ -19,19 +17,12 @@ import { Header } from '../ui/header';
 import { Screen } from '../ui/screen';
 import { useCloseScreen } from '../ui/use-close-screen';
 import { FieldError } from './field-error';
+import { useDiscardGuard } from './use-discard-guard';
 
 const SAVE_FAILED_MESSAGE =
   'That didn’t save. Your changes are still here. Check your phone’s free space and try again.';
 
 export const ENTRY_DELETION_MESSAGE = 'It will also leave your trends and reports. This can’t be undone.';
-
-const DISCARD_CONFIRMATION = {
-  title: 'Discard your changes?',
-  message: 'What you entered here hasn’t been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
 
 interface EditorProps<Draft> {
   title: string;
@@ -52,16 +43,10 @@ type Outcome = 'saved' | 'deleted';
 
 /** Asks before unsaved changes are discarded, and leaves the screen once `outcome` is set. */
 function ExitGuard({ outcome, onSaved }: { outcome: Outcome | null; onSaved?: () => void }): ReactNode {
-  const navigation = useNavigation();
   const closeScreen = useCloseScreen();
-  const confirm = useConfirm();
-  const { isDirty } = useFormState();
+  useDiscardGuard(useFormState().isDirty && outcome === null);
 
-  usePreventRemove(isDirty && outcome === null, ({ data }) => {
-    void confirm(DISCARD_CONFIRMATION).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
-
-  // Navigating from an effect lets usePreventRemove see the outcome first.
+  // Navigating from an effect lets the discard guard see the outcome first.
   const leaveScreen = useEffectEvent(() => (outcome === 'saved' && onSaved ? onSaved() : closeScreen()));
   useEffect(() => {
     if (outcome) leaveScreen();

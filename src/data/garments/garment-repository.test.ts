@@ -1,0 +1,44 @@
+import { buildCompression, buildGarment, openTestDatabase, TODAY, YESTERDAY } from '@dev/testing/records';
+import { getCareEntry } from '../care/care-repository';
+import { deleteGarment, listGarmentsInUse, listGarmentsWithUsage } from './garment-repository';
+
+const oldTights = buildGarment({ name: 'Tights', firstWornOn: '2026-01-01' });
+const newTights = buildGarment({ name: 'Tights', firstWornOn: '2026-12-01' });
+
+async function listDayCounts(careEntries) {
+  const database = await openTestDatabase({ garments: [oldTights, newTights], careEntries });
+  const [newUsage, oldUsage] = await database.read(listGarmentsWithUsage);
+  return { new: newUsage.dayCount, old: oldUsage.dayCount };
+}
+
+test('two entries on one day are one day worn', async () => {
+  const careEntries = [buildCompression({ garmentId: newTights.id }), buildCompression({ garmentId: newTights.id })];
+
+  expect(await listDayCounts(careEntries)).toEqual({ new: 1, old: 0 });
+});
+
+test('a typed name counts for the garment of that name that was newest on the day', async () => {
+  expect(await listDayCounts([buildCompression({ garment: 'tights', date: '2026-06-01T08:00' })])).toEqual({
+    new: 0,
+    old: 1,
+  });
+});
+
+test('the most recently worn garment is offered first', async () => {
+  const careEntries = [buildCompression({ garmentId: oldTights.id, date: `${YESTERDAY}T08:00` })];
+  const database = await openTestDatabase({ garments: [oldTights, newTights], careEntries });
+
+  expect(await database.read((sql) => listGarmentsInUse(sql, TODAY))).toEqual([oldTights, newTights]);
+});
+
+test('an entry keeps the name of a deleted garment', async () => {
+  const entry = buildCompression({ garmentId: oldTights.id, garment: 'Tights' });
+  const database = await openTestDatabase({ garments: [oldTights], careEntries: [entry] });
+
+  await database.write((sql) => deleteGarment(sql, oldTights.id));
+
+  expect(await database.read((sql) => getCareEntry(sql, entry.id))).toMatchObject({
+    garment: 'Tights',
+    garmentId: null,
+  });
+});

@@ -1,0 +1,153 @@
+import { screen } from 'expo-router/testing-library';
+import { launchApp, type LaunchedApp } from '@dev/testing/launch-app';
+import { buildCompression, buildGarment, TODAY, TOMORROW } from '@dev/testing/records';
+import { openTab, pickDay, pickTime, pressButton, pressControl, typeText } from '@dev/testing/user-actions';
+import { listCareEntries } from '@/data/care/care-repository';
+
+function listStoredEntries(app: LaunchedApp) {
+  return app.readDatabase((sql) => listCareEntries(sql, { start: '2027-01-01', end: '2027-12-31' }));
+}
+
+async function saveCompression(hours: string) {
+  await typeText('Garment name', 'Tights');
+  await pressButton(/^Area, /);
+  await pressControl('radio', 'Calves');
+  await typeText('Hours worn', hours);
+  await pressControl('radio', 'Comfort 4 of 5');
+  await pressButton('Save');
+}
+
+describe('compression', () => {
+  test('acceptance 5: 5 more hours on a day with 20 are blocked', async () => {
+    const app = await launchApp({ url: '/care', records: { careEntries: [buildCompression({ hoursWorn: 20 })] } });
+
+    await saveCompression('5');
+
+    expect(screen.getByText(/this one has 4 h left.*Tights and sleeves/)).toBeOnTheScreen();
+    expect(await listStoredEntries(app)).toHaveLength(1);
+  });
+
+  test('hours typed with a decimal comma survive reopening and saving', async () => {
+    const app = await launchApp({ url: '/care' });
+    await saveCompression('7,5');
+
+    await openTab('History');
+    await pressButton(/^Compression.*7.5 h/);
+    await pressButton('Save');
+
+    expect(await listStoredEntries(app)).toMatchObject([
+      { garment: 'Tights', area: 'calves', hoursWorn: 7.5, comfort: 4 },
+    ]);
+  });
+
+  test('7,3 hours gets a message that names the step', async () => {
+    await launchApp({ url: '/care' });
+
+    await saveCompression('7,3');
+
+    expect(screen.getByText(/steps of 0.5/)).toBeOnTheScreen();
+  });
+
+  test('each missing field gets its message', async () => {
+    await launchApp({ url: '/care' });
+
+    await pressButton('Save');
+
+    for (const message of [/which garment/, /main area/, /Enter the hours/, /how comfortable/]) {
+      expect(screen.getByText(message)).toBeOnTheScreen();
+    }
+  });
+
+  test('the stepper adds half an hour', async () => {
+    await launchApp({ url: '/care' });
+    await typeText('Hours worn', '7');
+
+    await pressButton('Half an hour more');
+
+    expect(screen.getByLabelText('Hours worn')).toHaveDisplayValue('7.5');
+  });
+
+  test('choosing a saved garment fills in its area', async () => {
+    const garments = [buildGarment(), buildGarment({ name: 'Sleeves', area: 'arms', firstWornOn: '2026-11-01' })];
+    await launchApp({ url: '/care', records: { garments } });
+
+    await pressButton('Garment, Flat-knit tights');
+    await pressControl('radio', /^Sleeves/);
+
+    expect(screen.getByRole('button', { name: 'Area, Arms' })).toBeOnTheScreen();
+  });
+
+  test('a typed name is still taken when garments are saved', async () => {
+    const app = await launchApp({ url: '/care', records: { garments: [buildGarment()] } });
+
+    await pressButton('Garment, Flat-knit tights');
+    await pressControl('radio', /^Another garment/);
+    await saveCompression('3');
+
+    expect(await listStoredEntries(app)).toMatchObject([{ garment: 'Tights', garmentId: null }]);
+  });
+});
+
+test.each([
+  ['Movement', 'movement'],
+  ['Elevation', 'elevation'],
+  ['Physio', 'physio'],
+  ['Manual lymphatic drainage', 'mld'],
+  ['Pneumatic pump', 'pump'],
+  ['Water exercise', 'water_exercise'],
+])('%s is stored with its minutes', async (label, type) => {
+  const app = await launchApp({ url: '/care' });
+
+  await pressControl('radio', label);
+  await typeText('Minutes', '20');
+  await pressButton('Save');
+
+  expect(await listStoredEntries(app)).toMatchObject([{ type, date: `${TODAY}T09:41`, durationMin: 20 }]);
+});
+
+test('more than 1,440 minutes gets a message', async () => {
+  await launchApp({ url: '/care?type=elevation' });
+
+  await typeText('Minutes', '1441');
+  await pressButton('Save');
+
+  expect(screen.getByText(/up to 1,440/)).toBeOnTheScreen();
+});
+
+test('a note needs text', async () => {
+  await launchApp({ url: '/care?type=note' });
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Write your note first.')).toBeOnTheScreen();
+});
+
+test('switching type and back keeps what was typed', async () => {
+  await launchApp({ url: '/care' });
+  await typeText('Hours worn', '6');
+
+  await pressControl('radio', 'Physio');
+  await pressControl('radio', 'Compression');
+
+  expect(screen.getByLabelText('Hours worn')).toHaveDisplayValue('6');
+});
+
+test('an appointment is stored in the future with its time and questions', async () => {
+  const app = await launchApp({ url: '/care?type=appointment' });
+
+  await pickDay(app.services, 'Date', TOMORROW);
+  await pickTime(app.services, 'Time', '14:30');
+  await pressButton('Add a question');
+  await typeText('Question 1', 'New garments?');
+  await pressButton('Save');
+
+  expect(await listStoredEntries(app)).toMatchObject([{ date: `${TOMORROW}T14:30`, questions: ['New garments?'] }]);
+});
+
+test('other care in the future is refused', async () => {
+  await launchApp({ url: `/care?type=physio&day=${TOMORROW}` });
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Only appointments can be in the future.')).toBeOnTheScreen();
+});

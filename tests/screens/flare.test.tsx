@@ -1,0 +1,151 @@
+import { screen } from 'expo-router/testing-library';
+import { launchApp, type LaunchedApp } from '@dev/testing/launch-app';
+import { buildFlare, TODAY, YESTERDAY } from '@dev/testing/records';
+import {
+  answerPicker,
+  pickDay,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  typeText,
+} from '@dev/testing/user-actions';
+import { listFlares } from '@/data/flares/flare-repository';
+
+const activeFlare = buildFlare({ startDate: YESTERDAY });
+
+function listStoredFlares(app: LaunchedApp) {
+  return app.readDatabase((sql) => listFlares(sql, { start: '2026-01-01', end: TODAY }, TODAY));
+}
+
+async function openNewFlare() {
+  const app = await launchApp({ url: '/flare' });
+  await pressControl('radio', 'Intensity 3 of 5');
+  return app;
+}
+
+test('a flare with only its intensity takes three taps and returns to History', async () => {
+  await launchApp();
+
+  await pressButton('I’m having a flare');
+  await pressControl('radio', 'Intensity 4 of 5');
+  await pressButton('Save flare');
+
+  expect(screen.getByRole('tab', { name: 'History', selected: true })).toBeOnTheScreen();
+  expect(screen.getByText('Flare, ongoing')).toBeOnTheScreen();
+});
+
+test('acceptance 3: an end date before the start date blocks saving', async () => {
+  const app = await openNewFlare();
+
+  await pickDay(app.services, 'Ended', YESTERDAY);
+  await pressButton('Save flare');
+
+  expect(screen.getByText('The end date can’t be before the start date.')).toBeOnTheScreen();
+  expect(await listStoredFlares(app)).toEqual([]);
+});
+
+describe('acceptance 4: only one flare is active', () => {
+  test('starting another asks to close the first', async () => {
+    await launchApp({ records: { flares: [activeFlare] } });
+
+    await pressButton('I’m having a flare');
+
+    expect(screen.getByText('Close the current flare first?')).toBeOnTheScreen();
+  });
+
+  test('agreeing ends the first today and opens the editor', async () => {
+    const app = await launchApp({ records: { flares: [activeFlare] } });
+
+    await pressButton('I’m having a flare');
+    await pressButton('Close it and start a new one');
+
+    expect(await listStoredFlares(app)).toMatchObject([{ id: activeFlare.id, endDate: TODAY }]);
+    expect(app.getPathname()).toBe('/flare');
+  });
+
+  test('clearing the end date of an old flare is refused', async () => {
+    const oldFlare = buildFlare({ startDate: '2027-01-02', endDate: '2027-01-03' });
+    await launchApp({ url: `/flare?id=${oldFlare.id}`, records: { flares: [oldFlare, activeFlare] } });
+
+    await pressButton('Clear Ended');
+    await pressButton('Save flare');
+
+    expect(screen.getByText(/Another flare is still going/)).toBeOnTheScreen();
+  });
+});
+
+test('a flare needs an intensity', async () => {
+  await launchApp({ url: '/flare' });
+
+  await pressButton('Save flare');
+
+  expect(screen.getByText('Choose how intense it is.')).toBeOnTheScreen();
+});
+
+test('the trigger "Other" needs text', async () => {
+  await openNewFlare();
+
+  await pressControl('checkbox', 'Other');
+  await pressButton('Save flare');
+
+  expect(screen.getByText('Say what the other trigger was.')).toBeOnTheScreen();
+});
+
+test('checked and typed care steps are stored together', async () => {
+  const app = await openNewFlare();
+
+  await pressControl('checkbox', 'Rest');
+  await typeText('Something else you tried', ' A cool bath ');
+  await pressButton('Save flare');
+
+  expect(await listStoredFlares(app)).toMatchObject([{ careSteps: ['Rest', 'A cool bath'] }]);
+});
+
+test('a double press on Save stores one flare', async () => {
+  const app = await openNewFlare();
+
+  await pressButtonTwice('Save flare');
+
+  expect(await listStoredFlares(app)).toHaveLength(1);
+});
+
+test('the editor shows the safety line', async () => {
+  await launchApp({ url: '/flare' });
+
+  expect(screen.getByText(/get medical advice today/)).toBeOnTheScreen();
+});
+
+describe('the active flare on Today', () => {
+  test('"It has eased" ends it today', async () => {
+    const app = await launchApp({ records: { flares: [activeFlare] } });
+
+    await pressButton('It has eased');
+
+    expect(await listStoredFlares(app)).toMatchObject([{ endDate: TODAY }]);
+  });
+
+  test('Undo makes it active again', async () => {
+    await launchApp({ records: { flares: [activeFlare] } });
+    await pressButton('It has eased');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Flare, day 2')).toBeOnTheScreen();
+  });
+
+  test('its sixth day asks nothing', async () => {
+    await launchApp({ records: { flares: [buildFlare({ startDate: '2027-01-07' })] } });
+
+    expect(screen.getByText('Flare, day 6')).toBeOnTheScreen();
+    expect(screen.queryByText(/Is it still going/)).toBeNull();
+  });
+
+  test('from its seventh day, the day it eased can be picked', async () => {
+    const app = await launchApp({ records: { flares: [buildFlare({ startDate: '2027-01-06' })] } });
+
+    await pressButton('It eased earlier');
+    await answerPicker(app.services, '2027-01-09T12:00');
+
+    expect(await listStoredFlares(app)).toMatchObject([{ endDate: '2027-01-09' }]);
+  });
+});
