@@ -32,7 +32,7 @@ describe('compression', () => {
     await saveCompression('7,5');
 
     await openTab('History');
-    await pressButton(/^Compression.*7.5 h/);
+    await pressButton(/^7.5 h/);
     await pressButton('Save');
 
     expect(await listStoredEntries(app)).toMatchObject([
