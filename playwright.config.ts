@@ -27,6 +27,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'benchmark', testDir: 'e2e/benchmark', workers: 1 },
     { name: 'light', testDir: 'e2e/screens', use: { deviceScaleFactor: 2 } },
     { name: 'dark', testDir: 'e2e/screens', use: { deviceScaleFactor: 2, colorScheme: 'dark' } },
     { name: 'narrow', testDir: 'e2e/screens', use: { deviceScaleFactor: 2, viewport: SMALL_VIEWPORT } },

@@ -8,13 +8,13 @@ const START_TIME = '2027-01-12T09:41:00Z';
 interface Scenario extends Partial<SampleRequest> {
   path?: string;
   options?: OptionValues;
-  /** An ISO instant. The clock runs on from it. */
-  time?: string;
+  /** An ISO instant, from which the clock runs on. `null` keeps the browser's own clock and timers. */
+  time?: string | null;
 }
 
 /** Launches the app with the data and stand-in options of `scenario`. The default is a user with no entries. */
 export async function launchApp(page: Page, { time = START_TIME, path = '/', options = {}, ...data }: Scenario = {}) {
-  await page.clock.setSystemTime(time);
+  if (time !== null) await page.clock.setSystemTime(time);
   await page.goto('/');
   await page.getByRole('heading').first().waitFor();
   await page.evaluate((request) => window.automation.loadSample(request), { sample: 'none', ...data });
