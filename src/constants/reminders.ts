@@ -24,10 +24,10 @@ export const DEFAULT_REMINDER_TIMES: Record<ReminderType, string> = {
 
 /** Anyone can read a lock screen, so these name no symptom and no condition. */
 export const NOTIFICATION_TEXTS: Record<ReminderType, { title: string; body: string }> = {
-  checkin: { title: 'How was today?', body: 'Your check-in is here when you’re ready.' },
+  checkin: { title: 'How was today?', body: 'Check in whenever you’re ready.' },
   compression: { title: 'Time to put on or take off', body: 'Your timer is one tap away.' },
   elevation: { title: 'Time to put your feet up', body: 'Whenever it suits you.' },
-  appointment_prep: { title: 'Getting ready for tomorrow', body: 'Your questions are here if you’d like a look.' },
+  appointment_prep: { title: 'Getting ready for tomorrow', body: 'Take a look at your questions.' },
 };
 
 export const NOTIFICATION_LIMIT_MESSAGE = `Your phone holds up to ${MAX_NOTIFICATION_COUNT} notifications, and this would go over. Turn another reminder off, or choose fewer days.`;

@@ -93,7 +93,7 @@ export const PRIVACY_PAGE: TextPageContent = {
     {
       heading: 'Crash reports',
       paragraphs: [
-        'If something goes wrong, Lulltide may send a report to Sentry, a crash reporting service. It holds the kind of error, where in the app’s code it happened and the app’s version. It holds no entries, notes, screenshots or ID. Sentry can see your internet address when a report arrives.',
+        'If something goes wrong, Lulltide may send a report to Sentry, a crash reporting service. It holds the kind of error, the time, where in the app’s code it happened and the app’s version. It holds no entries, notes or screenshots, and nothing that names you or your phone. Sentry can see your internet address when a report arrives.',
       ],
     },
     {

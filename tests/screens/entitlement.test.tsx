@@ -8,10 +8,10 @@ import { PlusGate } from '@/components/subscription/plus-gate';
 import { useRequirePlus } from '@/components/subscription/use-require-plus';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import type { Entitlement } from '@/data/subscription/entitlement';
-import { ServicesProvider } from '@/store/services';
 import { openDatabase } from '@/data/database/open-database';
 import { updateSettings } from '@/data/settings/settings-repository';
+import type { Entitlement } from '@/data/subscription/entitlement';
+import { ServicesProvider } from '@/store/services';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -35,7 +35,9 @@ function GatedActionScreen() {
 /** Launches the real app with two more routes, so that the gates are tested apart from the screens behind them. */
 async function launchGates(services: FakeServices, url = '/gated-screen') {
   const database = await openDatabase(await services.databaseStorage.openConnection());
-  await database.write((sql) => updateSettings(sql, { onboardingCompletedAt: NOW.instant }));
+  await database.write((sql) =>
+    updateSettings(sql, { disclaimerAcceptedAt: NOW.instant, onboardingCompletedAt: NOW.instant }),
+  );
   const overrides = { '(main)/gated-screen': GatedScreen, '(main)/gated-action': GatedActionScreen };
   renderRouter(
     { appDir: './app', overrides },
@@ -80,6 +82,7 @@ describe('cached entitlement', () => {
   test('expires while the app stays open', async () => {
     const services = await createOfflineSubscriber(7 * DAY_MS);
     await launchGates(services);
+    expect(isUnlocked()).toBe(true);
     services.clock.advanceTime(MINUTE_MS);
     await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
     expect(isUnlocked()).toBe(false);

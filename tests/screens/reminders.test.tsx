@@ -1,4 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
+import { chooseBackup, deleteAllData } from '@dev/testing/backup-actions';
+import { buildBackup } from '@dev/testing/backups';
 import { createFakeServices } from '@dev/testing/fake-services';
 import { launchApp, type LaunchedApp } from '@dev/testing/launch-app';
 import { buildReminder } from '@dev/testing/records';
@@ -64,6 +66,14 @@ test('an empty system schedule and two launches give exactly one notification pe
   expect(listScheduled(app)).toMatchObject([1, 3, 7].map((weekday) => ({ trigger: { weekday } })));
 });
 
+test('Delete all data removes scheduled and delivered notifications', async () => {
+  const app = await openReminders([buildReminder()], 'granted', '/settings');
+  app.services.notifier.deliveredIds.add(listScheduled(app)[0].id);
+  await deleteAllData();
+  expect(listScheduled(app)).toEqual([]);
+  expect(app.services.notifier.deliveredIds.size).toBe(0);
+});
+
 describe('editor', () => {
   test('editing replaces the old notification', async () => {
     const app = await openReminders([buildReminder()]);
@@ -109,6 +119,13 @@ describe('editor', () => {
 });
 
 describe('limit', () => {
+  test('a restore of 80 notifications schedules 64', async () => {
+    const app = await openReminders([], 'granted', '/settings');
+    await chooseBackup(app.services, JSON.stringify(buildBackup({ reminders: buildFourDayReminders(20) })));
+    await pressButton('Restore');
+    expect(listScheduled(app)).toHaveLength(64);
+  });
+
   test('a reminder that would be the 65th notification is refused with a message', async () => {
     const app = await openReminders(buildFourDayReminders(16));
     await addDefaultReminder();

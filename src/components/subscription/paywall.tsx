@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GRID_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useBillingActions, usePlansQuery, type UnsuccessfulOutcome } from '@/store/subscription/billing';
 import { Button } from '../ui/button';
@@ -8,11 +8,15 @@ import { Header } from '../ui/header';
 import { Logo } from '../ui/logo';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
+import { createThemedStyles } from '../ui/theme';
 import { BillingOutcomeMessage } from './billing-outcome-message';
 import { PlanPicker } from './plan-picker';
 import { PlusBenefits } from './plus-benefits';
 
+const LOGO_SIZE = 88;
+
 export function Paywall(): ReactNode {
+  const styles = useStyles();
   const { data: plans = [], isFetching, refetch } = usePlansQuery();
   const [selectedPlanId, setSelectedPlanId] = useState<string | null>(null);
   const [outcome, setOutcome] = useState<UnsuccessfulOutcome | null>(null);
@@ -58,7 +62,9 @@ export function Paywall(): ReactNode {
   return (
     <Screen header={<Header leading="close" trailing={restoreButton} />} footer={footer}>
       <View style={styles.introduction}>
-        <Logo size={88} shape="square" />
+        <View style={styles.logo}>
+          <Logo size={LOGO_SIZE} shape="square" />
+        </View>
         <Text variant="title" role="heading" isCentered style={styles.title}>
           Lulltide Plus
         </Text>
@@ -76,7 +82,8 @@ export function Paywall(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  logo: { borderWidth: 1, borderColor: colors.border, borderRadius: LOGO_SIZE / 4 + 1 },
   introduction: { alignItems: 'center', gap: SPACING.xs },
   title: { marginTop: SPACING.sm },
   links: {
@@ -86,4 +93,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xxl,
     marginTop: 'auto',
   },
-});
+}));
