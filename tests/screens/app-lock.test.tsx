@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import {
   launchUnlocked,
   launchWithAppLock,
@@ -44,6 +44,15 @@ describe('at launch', () => {
     expect(querySettingsScreen()).toBeOnTheScreen();
     expect(hideSplashScreen).toHaveBeenCalled();
     expect(services.authenticator.promptMessages).toEqual([]);
+  });
+
+  test('a keyboard that opens under the lock screen is dismissed', async () => {
+    await launchWithAppLock('cancelled');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    DeviceEventEmitter.emit('keyboardDidShow', {});
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   test('an owner who removed the passcode gets in, with a notice', async () => {

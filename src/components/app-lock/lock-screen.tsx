@@ -23,7 +23,12 @@ export function LockScreen(): ReactNode {
   useHideSplashScreen();
   // The back button leaves the app, and never reaches the screen or sheet underneath.
   useBackHandler(() => BackHandler.exitApp());
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    // A link can open a screen underneath whose field takes the focus.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, []);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.screen]}>

@@ -8,9 +8,9 @@ import { getSettings, updateSettings } from '@/data/settings/settings-repository
 
 type FlagServices = Pick<Services, 'secureStorage' | 'crashReporter'>;
 
-export type SecureFlag = 'on' | 'off' | 'unreadable';
+type SecureFlag = 'on' | 'off' | 'unreadable';
 
-export async function readSecureFlag({ secureStorage, crashReporter }: FlagServices): Promise<SecureFlag> {
+async function readSecureFlag({ secureStorage, crashReporter }: FlagServices): Promise<SecureFlag> {
   try {
     return (await secureStorage.getItem('appLock')) === null ? 'off' : 'on';
   } catch (error) {
@@ -28,25 +28,15 @@ export async function writeLockFlag(services: FlagServices, database: Database, 
 }
 
 /** Returns whether the lock is on, and restores a missing copy of the flag. `database` is null if it failed to open. */
-export async function reconcileLockFlag(
-  services: FlagServices,
-  database: Database | null,
-  secureFlag: SecureFlag,
-): Promise<boolean> {
-  const { secureStorage, crashReporter } = services;
-  const settings = await database?.read(getSettings).catch(() => null);
+export async function loadLockFlag(services: FlagServices, database: Database | null): Promise<boolean> {
+  const [secureFlag, settings] = await Promise.all([
+    readSecureFlag(services),
+    database?.read(getSettings).catch(() => null),
+  ]);
   if (!database || !settings) return secureFlag !== 'off';
-
-  if (!settings.appLock && settings.disclaimerAcceptedAt === null) {
-    // This is a new installation, and the iOS keychain keeps the values of an earlier one.
-    Promise.all([secureStorage.deleteItem('appLock'), secureStorage.deleteItem('entitlement')]).catch(
-      crashReporter.reportError,
-    );
-    return false;
-  }
 
   const isEnabled = settings.appLock || secureFlag === 'on';
   const isCopyMissing = isEnabled && (!settings.appLock || secureFlag === 'off');
-  if (isCopyMissing) writeLockFlag(services, database, true).catch(crashReporter.reportError);
+  if (isCopyMissing) writeLockFlag(services, database, true).catch(services.crashReporter.reportError);
   return isEnabled;
 }

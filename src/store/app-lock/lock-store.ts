@@ -3,7 +3,7 @@ import type { AuthenticationResult } from '@/api/device/authenticator';
 import { SYSTEM_UI_GRACE_PERIOD_MS } from '@/constants/app-lock';
 import type { Database } from '@/data/database/database';
 import { defineStore } from '../define-store';
-import { readSecureFlag, reconcileLockFlag, writeLockFlag } from './lock-flag';
+import { loadLockFlag, writeLockFlag } from './lock-flag';
 
 interface AppLockState {
   status: 'loading' | 'locked' | 'unlocked';
@@ -24,8 +24,6 @@ interface AppLockState {
 
 export const useAppLockStore = defineStore<AppLockState>((services) => (set, get) => {
   const { authenticator, clock, crashReporter } = services;
-  // The read runs while the database opens, so it adds no time to the launch.
-  const initialSecureFlag = readSecureFlag(services);
 
   function hasGracePeriodExpired(): boolean {
     const { gracePeriodStartMs } = get();
@@ -44,10 +42,8 @@ export const useAppLockStore = defineStore<AppLockState>((services) => (set, get
     gracePeriodStartMs: null,
 
     async loadLock(database) {
-      const isFirstLoad = get().status === 'loading';
-      const secureFlag = await (isFirstLoad ? initialSecureFlag : readSecureFlag(services));
-      const isEnabled = await reconcileLockFlag(services, database, secureFlag);
-      // A later load follows a retry on the recovery screen, and locks only if it discovers the lock.
+      const isEnabled = await loadLockFlag(services, database);
+      // A later load follows a retry or restore on the recovery screen, and locks only if it discovers the lock.
       if (isEnabled && get().isEnabled) return;
       set({ isEnabled, status: isEnabled ? 'locked' : 'unlocked', isPromptDue: isEnabled });
     },
