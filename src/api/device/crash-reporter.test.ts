@@ -8,6 +8,8 @@ const mockEnvelopes: [object, [object, Sentry.ErrorEvent][]][] = [];
 
 // The real SDK, with a transport that keeps each envelope instead of sending it.
 jest.mock('@sentry/react-native', () => {
+  // Importing the SDK starts an interval, which would keep the test process alive.
+  jest.useFakeTimers({ advanceTimers: true });
   const sdk = jest.requireActual('@sentry/react-native');
   const transport = () => ({ send: async (envelope) => mockEnvelopes.push(envelope), flush: async () => true });
   return { ...sdk, init: jest.fn((options) => sdk.init({ ...options, transport })) };
