@@ -67,7 +67,7 @@ export function DownloadButton({
     );
   }
   if (downloadStatus === 'stale' && isReachable && !isLocked) {
-    return <IconButton {...appearance} icon={RefreshCw} label={`Update ${title}`} onPress={startDownload.run} />;
+    return <IconButton {...appearance} icon={RefreshCw} label={`Update ${title}`} onPress={startDownload} />;
   }
   // Removal needs no Plus, so that a former subscriber can free the space.
   if (downloadStatus !== 'none') {
@@ -75,13 +75,13 @@ export function DownloadButton({
     return <IconButton {...appearance} icon={CircleCheck} label={label} onPress={removeDownload.run} />;
   }
   if (isLocked) {
-    const onPress = (): void => requirePlus(startDownload.run);
+    const onPress = (): void => requirePlus(startDownload);
     return (
       <IconButton icon={Lock} variant="tinted" tone="premium" label={`Download ${title} with Plus`} onPress={onPress} />
     );
   }
   if (!isReachable) return null;
-  return <IconButton {...appearance} icon={Download} label={`Download ${title}`} onPress={startDownload.run} />;
+  return <IconButton {...appearance} icon={Download} label={`Download ${title}`} onPress={startDownload} />;
 }
 
 const styles = StyleSheet.create({ ring: { pointerEvents: 'none', transform: [{ rotate: '-90deg' }] } });

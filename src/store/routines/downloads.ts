@@ -3,7 +3,7 @@ import type { Database } from '@/data/database/database';
 import type { Routine } from '@/data/routines/routine';
 import { deleteDownload, listDownloadFileNames, listDownloads, saveDownload } from '@/data/routines/routine-repository';
 import { formatFileSize } from '@/data/routines/routine-text';
-import { useAction, type Action } from '../actions';
+import { SAVE_FAILED_MESSAGE, useAction, type Action } from '../actions';
 import { useConfirm } from '../confirmation';
 import { useDatabase } from '../database';
 import { defineStore } from '../define-store';
@@ -93,13 +93,14 @@ export function useDownloadPercent(routineId: string): number | undefined {
 }
 
 interface DownloadActions {
-  startDownload: Action<[]>;
+  startDownload: () => void;
   cancelDownload: () => void;
   removeDownload: Action<[]>;
 }
 
 /** A download continues after the component that started it unmounts. */
 export function useDownloadActions(routine: Routine): DownloadActions {
+  const { crashReporter } = useServices();
   const database = useDatabase();
   const showToast = useShowToast();
   const confirm = useConfirm();
@@ -107,8 +108,7 @@ export function useDownloadActions(routine: Routine): DownloadActions {
   const downloadRoutine = useDownloadStore((state) => state.downloadRoutine);
   const cancelDownload = useDownloadStore((state) => state.cancelDownload);
 
-  async function runDownload(): Promise<void> {
-    const result = await downloadRoutine(database, routine);
+  function showDownloadResult(result: DownloadResult): void {
     if (result === 'insufficientSpace') {
       const size = formatFileSize(routine.sizeBytes);
       showToast({ message: `This routine needs ${size}. Free up some space, then try again.`, isError: true });
@@ -116,12 +116,18 @@ export function useDownloadActions(routine: Routine): DownloadActions {
       showToast({
         message: `“${routine.title}” didn’t download. Check your connection and free space.`,
         isError: true,
-        action: { label: 'Try again', run: () => startDownload.run() },
+        action: { label: 'Try again', run: startDownload },
       });
     }
   }
 
-  const startDownload = useAction(runDownload);
+  // The store ignores a second start while the routine is downloading.
+  function startDownload(): void {
+    downloadRoutine(database, routine).then(showDownloadResult, (error: unknown) => {
+      crashReporter.reportError(error);
+      showToast({ message: SAVE_FAILED_MESSAGE, isError: true });
+    });
+  }
 
   const removeDownload = useAction(async () => {
     const isConfirmed = await confirm({
