@@ -1,6 +1,7 @@
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { buildRoutine, ELEVATED_ROUTINE, PREMIUM_ROUTINE, SEATED_ROUTINE } from '@dev/stand-ins/sample-routines';
-import { launchApp, settleApp, type LaunchedApp } from '@dev/testing/launch-app';
+import { deleteAllData } from '@dev/testing/backup-actions';
+import { launchApp, type LaunchedApp } from '@dev/testing/launch-app';
 import { advancePlayback, advanceTimers, downloadRoutine, startRoutine } from '@dev/testing/routine-actions';
 import { failWrites, pressButton, pressButtonTwice } from '@dev/testing/user-actions';
 import { listDownloads } from '@/data/routines/routine-repository';
@@ -116,14 +117,19 @@ test('removing a download deletes its row and files', async () => {
   expect(screen.queryByText('Downloaded')).toBeNull();
 });
 
-test('deleting all files aborts a download in progress', async () => {
-  const app = await launchAndPressDownload('slow');
+test('Delete all data removes downloads and aborts those in progress', async () => {
+  const app = await launchApp({ url });
+  await downloadRoutine(ELEVATED_ROUTINE);
+  app.services.downloadStorage.options.transfer.set('slow');
+  await pressButton(DOWNLOAD_LABEL);
 
-  act(() => app.services.downloadStorage.deleteAllFiles());
-  await settleApp();
+  await pressButton('Settings');
+  await deleteAllData();
+  await pressButton('Back');
   await advanceTimers(5000);
 
   expect(await readStorage(app)).toEqual(NOTHING_STORED);
+  expect(screen.getByRole('button', { name: `Download ${ELEVATED_ROUTINE.title}` })).toBeOnTheScreen();
   expect(screen.queryByText(/didn’t download|Downloading/)).toBeNull();
 });
 

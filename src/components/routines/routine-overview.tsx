@@ -25,6 +25,7 @@ import { DownloadCard } from './download-card';
 import { MediaFrame, Thumbnail } from './media-frame';
 import { RoutineStatus } from './routine-status';
 import { SafetyCard } from './safety-card';
+import { useHasLargeText } from './use-has-large-text';
 
 interface RoutineOverviewProps {
   item: LibraryItem;
@@ -54,11 +55,14 @@ function OverviewFooter({ item, catalog, onStart }: RoutineOverviewProps): React
 export function RoutineOverview(props: RoutineOverviewProps): ReactNode {
   const { item, catalog } = props;
   const { routine, thumbnailUri } = item.media;
+  const hasLargeText = useHasLargeText();
   return (
     <Screen header={<Header />} footer={<OverviewFooter {...props} />}>
-      <MediaFrame>
-        <Thumbnail uri={thumbnailUri} />
-      </MediaFrame>
+      {!hasLargeText && (
+        <MediaFrame>
+          <Thumbnail uri={thumbnailUri} />
+        </MediaFrame>
+      )}
       <View style={styles.titles}>
         <Text variant="title" role="heading">
           {routine.title}

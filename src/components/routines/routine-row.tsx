@@ -9,6 +9,7 @@ import { DownloadButton } from './download-button';
 import { Thumbnail } from './media-frame';
 import { openRoutine } from './open-routine';
 import { RoutineStatus } from './routine-status';
+import { useHasLargeText } from './use-has-large-text';
 
 interface RoutineRowProps {
   item: LibraryItem;
@@ -18,10 +19,11 @@ interface RoutineRowProps {
 
 export function RoutineRow({ item, isLocked, isReachable }: RoutineRowProps): ReactNode {
   const { routine, media } = item;
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
       <Touchable onPress={() => openRoutine(routine.id)} style={styles.link}>
-        <Thumbnail uri={media.thumbnailUri} style={styles.thumbnail} />
+        {!hasLargeText && <Thumbnail uri={media.thumbnailUri} style={styles.thumbnail} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{routine.title}</Text>
           <Text variant="secondary">{`${describeRoutine(media.routine)}${isLocked ? ' · Plus' : ''}`}</Text>
