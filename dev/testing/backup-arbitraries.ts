@@ -2,8 +2,8 @@ import fc, { type Arbitrary } from 'fast-check';
 import * as vocabulary from '@/constants/vocabulary';
 import type { Backup } from '@/data/backup/backup';
 import { getRangeEndingOn, listDays } from '@/data/dates/days';
-import { buildBackup, buildRunningTimer } from './backups';
-import { buildCareEntry, buildCheckIn, buildFlare, buildGarment, NOW, TODAY } from './records';
+import { buildBackup } from './backups';
+import { buildCareEntry, buildCheckIn, buildFlare, buildGarment, buildWearTimer, NOW, TODAY } from './records';
 
 // Few ids and days make conflicts likely. Some ids would change type if they were not kept as text.
 const id = fc.constantFrom('a', 'A', '1', '1.0', 'null', '[]', 'it’s "quoted"', '🌊', 'b', 'c', 'd', 'e');
@@ -100,7 +100,7 @@ const reportConfig = fc.record({
   createdAt: fc.constant(NOW.instant),
 });
 
-const wearTimer = fc.record({ id, garmentId: id, garment: text, area }).map(buildRunningTimer);
+const wearTimer = fc.record({ id, garmentId: id, garment: text, area }).map(buildWearTimer);
 
 /** Each record is valid, but records can share an id, a day, the active state or a day's 24 hours. */
 export const conflictingBackupArbitrary: Arbitrary<Backup> = fc

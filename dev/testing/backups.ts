@@ -3,7 +3,6 @@ import path from 'node:path';
 import type { Backup } from '@/data/backup/backup';
 import { createBackup } from '@/data/backup/create-backup';
 import type { Database } from '@/data/database/database';
-import type { WearTimer } from '@/data/wear-timer/wear-timer';
 import { NOW } from './records';
 
 export const FOUR_MONTHS_PATH = path.join(__dirname, '../../tests/fixtures/four-months.backup.json');
@@ -26,18 +25,6 @@ export function buildBackup(overrides: Partial<Backup> = {}): Backup {
     reportConfigs: [],
     wearTimers: [],
     preferences: {},
-    ...overrides,
-  };
-}
-
-export function buildRunningTimer(overrides: Partial<WearTimer> = {}): WearTimer {
-  return {
-    id: 'timer',
-    startedAt: '2027-01-05T08:00:00.000Z',
-    timeZone: 'Europe/London',
-    garmentId: 'garment',
-    garment: 'Flat-knit tights',
-    area: 'calves',
     ...overrides,
   };
 }

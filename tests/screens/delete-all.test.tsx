@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { deleteAllData, shareExport } from '@dev/testing/backup-actions';
+import { createFakeServices } from '@dev/testing/fake-services';
 import { launchApp, type LaunchedApp } from '@dev/testing/launch-app';
-import { buildCareEntry, buildCheckIn, buildFlare, TODAY } from '@dev/testing/records';
+import { buildCareEntry, buildCheckIn, buildFlare, buildReminder, TODAY } from '@dev/testing/records';
 import { failWrites, openTab, pressButton, pressButtonTwice, typeText } from '@dev/testing/user-actions';
 import { listCheckIns } from '@/data/check-ins/check-in-repository';
 import { getRangeEndingOn, listDays } from '@/data/dates/days';
@@ -78,6 +79,17 @@ test('exported files and downloads are deleted', async () => {
 
   expect(services.fileStorage.exportedFiles.size).toBe(0);
   expect(deleteDownloads).toHaveBeenCalledTimes(1);
+});
+
+test('the notifications of reminders are cancelled', async () => {
+  const services = createFakeServices();
+  services.notifier.options.permission.set('granted');
+  await launchApp({ url: '/settings', services, records: { reminders: [buildReminder()] } });
+  expect(services.notifier.scheduledById.size).toBe(1);
+
+  await deleteAllData();
+
+  expect(services.notifier.scheduledById.size).toBe(0);
 });
 
 test('the next launch skips onboarding and keeps the cached subscription', async () => {

@@ -105,6 +105,17 @@ test('a failed restore leaves the recovery screen and the old database in place'
   expect(await app.readDatabase(countCheckIns)).toBe(400);
 });
 
+test('app lock stays on after a restore from the recovery screen', async () => {
+  const app = await launchWithDamagedFile();
+  await app.services.secureStorage.setItem('appLock', 'on');
+  await app.relaunch();
+  await restoreAndOnboard(app.services);
+
+  await pressButton('Settings');
+
+  expect(screen.getByRole('switch', { name: 'App lock' })).toBeChecked();
+});
+
 test('Delete all data removes an archived database', async () => {
   const { services } = await launchWithDamagedFile();
   await restoreAndOnboard(services);

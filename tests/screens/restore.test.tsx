@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { createFakePickedFile } from '@dev/stand-ins/fake-file-storage';
 import { chooseBackup, deleteAllData, shareExport } from '@dev/testing/backup-actions';
-import { buildBackup, buildRunningTimer, FOUR_MONTHS_JSON, PDF_BYTES } from '@dev/testing/backups';
+import { buildBackup, FOUR_MONTHS_JSON, PDF_BYTES } from '@dev/testing/backups';
 import { createFakeServices } from '@dev/testing/fake-services';
 import { launchApp, renderApp, type LaunchedApp } from '@dev/testing/launch-app';
 import {
@@ -11,6 +11,7 @@ import {
   buildFlare,
   buildGarment,
   buildReminder,
+  buildWearTimer,
   NOW,
 } from '@dev/testing/records';
 import { failWrites, pressButton, pressButtonTwice, pressControl } from '@dev/testing/user-actions';
@@ -26,7 +27,7 @@ const RECORDS = {
   ],
   garments: [buildGarment({ id: 'garment' })],
   reminders: [buildReminder({ enabled: false })],
-  wearTimers: [buildRunningTimer({ startedAt: NOW.instant })],
+  wearTimers: [buildWearTimer()],
 };
 
 function launchSettings(records = {}) {
@@ -156,6 +157,21 @@ test('a double press restores once', async () => {
   await pressButtonTwice('Restore');
 
   expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+});
+
+test('reminders that need more than 64 notifications are restored, and at most 64 are scheduled', async () => {
+  const app = await launchSettings();
+  app.services.notifier.options.permission.set('granted');
+  const reminders = Array.from({ length: 20 }, (_, index) =>
+    buildReminder({ time: `08:${10 + index}`, weekdays: [1, 2, 3, 4, 5] }),
+  );
+  await chooseBackup(app.services, JSON.stringify(buildBackup({ reminders })));
+
+  await pressButton('Restore');
+
+  expect((await readData(app)).reminders).toEqual(reminders);
+  expect(app.services.notifier.scheduledById.size).toBeGreaterThanOrEqual(60);
+  expect(app.services.notifier.scheduledById.size).toBeLessThanOrEqual(64);
 });
 
 test('a backup can be restored during onboarding', async () => {

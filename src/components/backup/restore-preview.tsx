@@ -4,8 +4,12 @@ import HandHeart from 'lucide-react-native/icons/hand-heart';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import type { AdditionLine } from '@/data/backup/describe-restore';
-import { describeAdditions, describeEndedFlares, describeSkippedRecords } from '@/data/backup/describe-restore';
+import {
+  describeAdditions,
+  describeEndedFlares,
+  describeSkippedRecords,
+  type AdditionLine,
+} from '@/data/backup/describe-restore';
 import type { RestorePlan } from '@/data/backup/plan-restore';
 import { useDateFormatter } from '@/store/formatting';
 import { Card } from '../ui/card';

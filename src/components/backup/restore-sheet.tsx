@@ -17,7 +17,7 @@ const MODE_EXPLANATIONS: Record<RestoreMode, ComponentProps<typeof ListRow>> = {
   merge: {
     icon: ShieldCheck,
     title: 'Nothing is overwritten',
-    subtitle: 'Entries already on this phone stay as they are.',
+    subtitle: 'Entries on this phone stay as they are.',
   },
   replace: {
     icon: Archive,

@@ -7,11 +7,17 @@ interface InvalidRecord {
   reason: 'invalidRecord';
   kind: RecordKind;
   index: number;
+  /** `null` when the record is not an object. */
+  field: string | null;
   /** The record's date as the file spells it, which may itself be the invalid value. */
   dateText: string | null;
 }
 
-export type BackupProblem = { reason: 'tooLarge' | 'notBackup' | 'damaged' | 'newerVersion' } | InvalidRecord;
+export type BackupProblem =
+  | { reason: 'tooLarge' | 'notBackup' | 'newerVersion' }
+  /** `field` is the invalid top-level key of a file that is valid JSON. */
+  | { reason: 'damaged'; field?: string }
+  | InvalidRecord;
 
 /** A file that cannot be restored. `message` holds nothing from the file. */
 export class BackupError extends Error {
@@ -30,6 +36,7 @@ export interface ProblemDescription {
 }
 
 const MAX_QUOTED_DATE_LENGTH = 30;
+const OTHER_FILE_ADVICE = 'Choose the original file or another backup.';
 
 function describeRecord({ kind, index, dateText }: InvalidRecord, formatter: DateFormatter): string {
   const { singular } = RECORD_KIND_LABELS[kind];
@@ -53,7 +60,9 @@ export function describeBackupProblem(problem: BackupProblem, formatter: DateFor
     case 'damaged':
       return {
         title: 'This backup is damaged or cut short',
-        message: 'Download or copy it again. If another app has edited it, choose the original file.',
+        message: problem.field
+          ? `Lulltide can’t read its “${problem.field}”. ${OTHER_FILE_ADVICE}`
+          : 'Download or copy it again. If another app has edited it, choose the original file.',
       };
     case 'newerVersion':
       return {
@@ -63,7 +72,7 @@ export function describeBackupProblem(problem: BackupProblem, formatter: DateFor
     case 'invalidRecord':
       return {
         title: 'Part of this backup isn’t valid',
-        message: `Lulltide can’t read ${describeRecord(problem, formatter)}. Choose the original file or another backup.`,
+        message: `Lulltide can’t read ${problem.field ? `“${problem.field}” in ` : ''}${describeRecord(problem, formatter)}. ${OTHER_FILE_ADVICE}`,
       };
   }
 }

@@ -1,14 +1,14 @@
 import { insertRecords } from '@dev/sample-data/insert-records';
 import { generateSampleRecords } from '@dev/sample-data/sample-records';
 import { openSqlJsConnection } from '@dev/stand-ins/sql-js-connection';
-import { buildRunningTimer, readAllData } from '@dev/testing/backups';
-import { buildCheckIn, NOW, openTestDatabase, TODAY } from '@dev/testing/records';
+import { readAllData } from '@dev/testing/backups';
+import { buildCheckIn, buildWearTimer, NOW, openTestDatabase, TODAY } from '@dev/testing/records';
 import { openDatabase } from '../database/open-database';
 import { getSettings, updateSettings } from '../settings/settings-repository';
 import { deleteAllRecords } from './delete-all-records';
 
 test('the data equals that of a new install afterwards', async () => {
-  const database = await openTestDatabase({ ...generateSampleRecords(TODAY, 60), wearTimers: [buildRunningTimer()] });
+  const database = await openTestDatabase({ ...generateSampleRecords(TODAY, 60), wearTimers: [buildWearTimer()] });
 
   await database.write(deleteAllRecords);
 

@@ -84,14 +84,21 @@ test('a 60 MB file of unreported size is refused before it is parsed', async () 
 });
 
 test.each([
-  ['the check-in dated 3 January 2027', { symptomEntries: [buildCheckIn({ date: '2027-01-03', pain: 11 })] }],
-  ['the flare dated 4 January 2027', { flares: [buildFlare({ startDate: '2027-01-04', endDate: '2027-01-01' })] }],
-  ['the care entry dated 12 January 2027', { careEntries: [buildCompression({ hoursWorn: 7.3 })] }],
-  ['the care entry dated 12 January 2027', { careEntries: [buildCompression({ hoursWorn: 7.500000000000001 })] }],
-  ['the check-in dated “2027-02-30”', { symptomEntries: [buildCheckIn({ date: '2027-02-30' })] }],
-  ['reminder number 2', { reminders: [buildReminder(), buildReminder({ time: '25:00' })] }],
+  ['“pain” in the check-in dated 3 January 2027', { symptomEntries: [buildCheckIn({ date: '2027-01-03', pain: 11 })] }],
+  [
+    '“endDate” in the flare dated 4 January 2027',
+    { flares: [buildFlare({ startDate: '2027-01-04', endDate: '2027-01-01' })] },
+  ],
+  ['“hoursWorn” in the care entry dated 12 January 2027', { careEntries: [buildCompression({ hoursWorn: 7.3 })] }],
+  [
+    '“hoursWorn” in the care entry dated 12 January 2027',
+    { careEntries: [buildCompression({ hoursWorn: 7.500000000000001 })] },
+  ],
+  ['“date” in the check-in dated “2027-02-30”', { symptomEntries: [buildCheckIn({ date: '2027-02-30' })] }],
+  ['“time” in reminder number 2', { reminders: [buildReminder(), buildReminder({ time: '25:00' })] }],
   ['flare number 1', { flares: [null] }],
-])('the message for an invalid record names %s', async (expectedName, records) => {
+  ['its “exportedAt”', { exportedAt: '2027-01-05 12:00' }],
+])('the message for an invalid value names %s', async (expectedName, records) => {
   const error = await readContent(JSON.stringify({ ...buildBackup(), ...records })).catch((caught) => caught);
 
   expect(describeBackupProblem(error.problem, formatter).message).toContain(`can’t read ${expectedName}.`);

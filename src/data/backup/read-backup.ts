@@ -1,6 +1,11 @@
 import { z } from 'zod';
-import { BACKUP_FORMAT, BACKUP_FORMAT_VERSION, MAX_BACKUP_BYTES, RECORD_KINDS } from '@/constants/backup';
-import type { RecordKind } from '@/constants/backup';
+import {
+  BACKUP_FORMAT,
+  BACKUP_FORMAT_VERSION,
+  MAX_BACKUP_BYTES,
+  RECORD_KINDS,
+  type RecordKind,
+} from '@/constants/backup';
 import { backupSchema, type Backup } from './backup';
 import { BackupError, type BackupProblem } from './backup-error';
 
@@ -42,13 +47,19 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-function identifyProblem(document: Record<string, unknown>, [key, index]: PropertyKey[]): BackupProblem {
+function identifyProblem(document: Record<string, unknown>, [key, index, field]: PropertyKey[]): BackupProblem {
   const kind = RECORD_KINDS.find((candidate) => candidate === key);
-  if (kind === undefined || typeof index !== 'number') return { reason: 'damaged' };
+  if (kind === undefined || typeof index !== 'number') return { reason: 'damaged', field: String(key) };
   const record = (document[kind] as (Record<string, unknown> | null)[])[index];
   const dateField = DATE_FIELDS[kind];
   const date = dateField && record?.[dateField];
-  return { reason: 'invalidRecord', kind, index, dateText: typeof date === 'string' ? date : null };
+  return {
+    reason: 'invalidRecord',
+    kind,
+    index,
+    field: typeof field === 'string' ? field : null,
+    dateText: typeof date === 'string' ? date : null,
+  };
 }
 
 function checkSize(sizeBytes: number): void {

@@ -1,5 +1,5 @@
 import { createFakePickedFile } from '@dev/stand-ins/fake-file-storage';
-import { buildBackup, buildRunningTimer, FOUR_MONTHS_JSON, readAllData } from '@dev/testing/backups';
+import { buildBackup, FOUR_MONTHS_JSON, readAllData } from '@dev/testing/backups';
 import {
   buildCareEntry,
   buildCheckIn,
@@ -7,6 +7,7 @@ import {
   buildFlare,
   buildGarment,
   buildReminder,
+  buildWearTimer,
   NOW,
   openTestDatabase,
   TOMORROW,
@@ -127,12 +128,14 @@ test('reminders beyond the limit of 64 notifications are all restored', async ()
 });
 
 test.each([
-  ['a timer is running', { wearTimers: [buildRunningTimer({ id: 'stored' })] }],
-  ['wear was logged since it started', { careEntries: [buildCompression({ date: '2027-01-05T08:00' })] }],
+  ['a timer is running', { wearTimers: [buildWearTimer()] }],
+  ['wear was logged since it started', { careEntries: [buildCompression({ date: NOW.localDateTime })] }],
 ])('the wear timer of the backup is skipped when %s', async (_name, records) => {
-  const { plan, data } = await restoreInto(await openTestDatabase(records), { wearTimers: [buildRunningTimer()] });
+  const timer = buildWearTimer();
 
-  expect(data.wearTimers).not.toContainEqual(buildRunningTimer());
+  const { plan, data } = await restoreInto(await openTestDatabase(records), { wearTimers: [timer] });
+
+  expect(data.wearTimers).not.toContainEqual(timer);
   expect(plan.hasSkippedWearTimer).toBe(true);
 });
 

@@ -5,7 +5,9 @@ import { planRestore, type RestorePlan } from '@/data/backup/plan-restore';
 import { readBackup } from '@/data/backup/read-backup';
 import { previewRestore, restoreBackup } from '@/data/backup/restore-backup';
 import { EMPTY_STORED_STATE } from '@/data/backup/stored-state';
+import { updateSettings } from '@/data/settings/settings-repository';
 import { useAction, type Action } from '../actions';
+import { useAppLockStore } from '../app-lock/lock-store';
 import { useDatabaseStore } from '../database';
 import { runIndependentSteps } from '../independent-steps';
 import { useServices } from '../services';
@@ -34,6 +36,7 @@ export function useRestoreFlow(mode: RestoreMode, onRestored: () => void): Resto
   const { clock, crashReporter, fileStorage, haptics } = useServices();
   const connection = useDatabaseStore((state) => state.connection);
   const replaceDatabase = useDatabaseStore((state) => state.replaceDatabase);
+  const isLockEnabled = useAppLockStore((state) => state.isEnabled);
   const runWithSystemUi = useRunWithSystemUi();
   const showToast = useShowToast();
   const [step, setStep] = useState<RestoreStep>({ name: 'choose' });
@@ -57,8 +60,15 @@ export function useRestoreFlow(mode: RestoreMode, onRestored: () => void): Resto
   }, READ_FAILED_MESSAGE);
 
   const restoration = useAction(async (backup: Backup) => {
-    const runTransaction = database ? database.write : replaceDatabase;
-    await runTransaction((sql) => restoreBackup(sql, backup, clock.getTimeZone()));
+    if (database) {
+      await database.write((sql) => restoreBackup(sql, backup, clock.getTimeZone()));
+    } else {
+      await replaceDatabase(async (sql) => {
+        await restoreBackup(sql, backup, clock.getTimeZone());
+        // Without this, the new database would look like a new installation, which turns app lock off.
+        await updateSettings(sql, { appLock: isLockEnabled });
+      });
+    }
     haptics.playSuccess();
     onRestored();
     showToast({ message: 'Your backup is restored' });
