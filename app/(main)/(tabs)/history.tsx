@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { FilterChips } from '@/components/history/filter-chips';
@@ -39,7 +40,13 @@ export default function HistoryScreen(): ReactNode {
         trailing={
           <>
             {!isCurrentMonth && (
-              <Button label="This month" variant="tinted" isCompact onPress={() => setSelection({})} />
+              <IconButton
+                icon={CalendarCheck}
+                label="Back to this month"
+                variant="tinted"
+                tone="primary"
+                onPress={() => setSelection({})}
+              />
             )}
             <IconButton icon={Search} label="Search notes" onPress={() => router.navigate('/search')} />
           </>

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '52%' },
 });
