@@ -39,6 +39,7 @@ module.exports = {
     {
       ...commonConfig,
       displayName: 'node',
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       testMatch: ['<rootDir>/{tests/node,src/data,dev}/**/*.test.ts'],
     },
     createPhoneProject('ios'),

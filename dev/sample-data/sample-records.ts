@@ -65,7 +65,7 @@ export function generateSampleRecords(today: Day, dayCount: number, seed = 11): 
   const isFlareDay = (day: Day): boolean => flares.some((flare) => isDayInRange(day, getFlareRange(flare, today)));
 
   const symptomEntries = pastDays
-    .filter((day) => day === pastDays.at(-1) || random.drawBoolean(0.87))
+    .filter((day) => day > addDays(today, -7) || random.drawBoolean(0.87))
     .map((day) => generateCheckIn(random, day, isFlareDay(day)));
   const careEntries = pastDays.flatMap((day, index) =>
     generateCareEntries(random, day, garments[Math.floor(index / GARMENT_LIFETIME_DAYS)]!),

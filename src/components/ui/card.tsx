@@ -5,7 +5,7 @@ import { Text } from './text';
 import { useColors } from './theme';
 
 interface CardProps {
-  children: ReactNode;
+  children?: ReactNode;
   title?: string;
   subtitle?: string;
   tone?: Tone;
