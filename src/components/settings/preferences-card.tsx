@@ -31,7 +31,7 @@ export function PreferencesCard(): ReactNode {
       <ChoiceSettingRow
         icon={Heart}
         title="Lipedema status"
-        explanation="This appears only on reports you make. “Prefer not to say” leaves it off."
+        explanation="This is printed on reports you make. “Prefer not to say” leaves it off."
         options={STATUS_OPTIONS}
         value={settings.status}
         onSave={(status) => updateSettings({ status })}
