@@ -8,7 +8,7 @@ const PLUS = { Subscription: 'active' };
 
 test('report options and preview', async ({ page }) => {
   await launchApp(page, { sample: 'four-months', path: '/report', options: PLUS });
-  await page.getByRole('switch', { name: /^Care record/ }).click();
+  await page.getByRole('switch', { name: /^Care record/ }).check();
   await captureScreen(page, 'report-options');
   await pressButton(page, 'Preview');
   await page.getByRole('button', { name: 'Export to PDF' }).waitFor();
@@ -19,7 +19,7 @@ test('report since a visit that was never logged, with no section', async ({ pag
   await launchApp(page, { path: '/report?preset=since-last-visit', options: PLUS });
   await page.getByText('No earlier visit is logged').waitFor();
   for (const name of ['Symptoms', 'Flare list', 'Trigger', 'Compression', 'Care log', 'Appointment']) {
-    await page.getByRole('switch', { name }).click();
+    await page.getByRole('switch', { name }).uncheck();
   }
   await captureScreen(page, 'report-options-messages');
 });

@@ -46,7 +46,7 @@ export function CompressionCard({ trends }: { trends: Trends }): ReactNode {
       subtitle={
         comparison
           ? `Average ${symptom}, 0 to ${MAX_RATING}`
-          : `This shows once ${symptom} is rated on ${MIN_GROUP_DAY_COUNT} days with ${withFactor} of compression, and on ${MIN_GROUP_DAY_COUNT} days with less.`
+          : `Needs ${symptom} rated on ${MIN_GROUP_DAY_COUNT} days with ${withFactor} of compression, and on ${MIN_GROUP_DAY_COUNT} with less.`
       }
     >
       {comparison && (

@@ -54,7 +54,7 @@ export function MetricCard({ trends, metric }: { trends: Trends; metric: Metric 
         </View>
         {previousAverage && (
           <Text variant="secondary">
-            {formatDecimal(previousAverage.mean)} in the {dayCount} days before ({previousAverage.count} rated)
+            The {dayCount} days before averaged {formatDecimal(previousAverage.mean)} ({previousAverage.count} rated)
           </Text>
         )}
       </View>

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { GRID_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import type { Metric } from '@/constants/trends';
@@ -17,8 +17,6 @@ const CHART_HEIGHT = 168;
 const AXIS_WIDTH = 24;
 /** Leaves room for a dot and a label at each end of the scale. */
 const VERTICAL_INSET = 10;
-/** The screen margin and the card's padding. Deriving the width from them saves a render after layout. */
-const HORIZONTAL_INSET = SPACING.xl + SPACING.lg;
 
 function DayMarker({ plot, index, value }: { plot: Plot; index: number; value: number | null }): ReactNode {
   const colors = useColors();
@@ -50,7 +48,7 @@ function AxisLabel({ children }: { children: ReactNode }): ReactNode {
 
 export function TrendChart({ trends, metric }: { trends: Trends; metric: Metric }): ReactNode {
   const formatter = useDateFormatter();
-  const width = useWindowDimensions().width - 2 * HORIZONTAL_INSET;
+  const [width, setWidth] = useState(0);
   const { logs } = trends;
   const series = trends.series[metric];
   const plot = useMemo<Plot>(
@@ -74,10 +72,16 @@ export function TrendChart({ trends, metric }: { trends: Trends; metric: Metric 
       <Text variant={selectedIndex < 0 ? 'caption' : 'captionStrong'} maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
         {describeChartDay(trends, metric, selectedIndex, formatter) ?? 'Touch the chart to see a day'}
       </Text>
-      <View accessible role="img" aria-label={describeChart(trends, metric, formatter)} {...scrubbingProps}>
+      <View
+        accessible
+        role="img"
+        aria-label={describeChart(trends, metric, formatter)}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        {...scrubbingProps}
+      >
         <View aria-hidden style={styles.content}>
           <Svg width={width} height={CHART_HEIGHT}>
-            <TrendPlot plot={plot} series={series} flareSpans={trends.flareSpans} />
+            {plot.width > 0 && <TrendPlot plot={plot} series={series} flareSpans={trends.flareSpans} />}
             {selectedIndex >= 0 && (
               <DayMarker plot={plot} index={selectedIndex} value={series.values[selectedIndex] ?? null} />
             )}

@@ -5,21 +5,28 @@ import type { CareEntry } from '../../care/care-entry';
 import { joinDetails } from '../../format/descriptions';
 import { formatHours, formatInteger } from '../../format/numbers';
 import { listLoggedSessionTypes, type CareSummary } from '../../trends/care-summary';
-import { computeCareRecord, summarizePeriod, type CareRecordMonth } from '../care-record';
+import { computeCareRecord, summarizePeriod, type CarePeriod, type CareRecordMonth } from '../care-record';
 import {
   renderCaption,
   renderDayAverage,
+  renderEmptyMessage,
   renderEmptySection,
   renderEntryAverage,
   renderFigure,
   renderSection,
   renderTable,
+  type Column,
 } from './elements';
 import { markup, type Content, type Markup } from './markup';
 import { formatDaySpan, formatReportDay, type ReportView } from './report-view';
 
 const CARE_LOG_TITLE = 'Care log';
 const CARE_RECORD_TITLE = 'Care record';
+const SESSIONS_SUBJECT = 'care sessions logged';
+
+type CareRecordRow = CarePeriod & { name: Content };
+
+const MONTH_COLUMN: Column<CareRecordRow> = { heading: 'Month', kind: 'key', renderCell: (row) => row.name };
 
 function isSession(entry: CareEntry): boolean {
   return SESSION_TYPES.some((type) => type === entry.type);
@@ -38,7 +45,7 @@ function describeSessionCounts(care: CareSummary): string {
 
 export function renderCareLog(view: ReportView): Markup {
   const logs = view.trends.logs.filter((log) => log.careEntries.some(isSession));
-  if (logs.length === 0) return renderEmptySection(CARE_LOG_TITLE, 'care sessions logged');
+  if (logs.length === 0) return renderEmptySection(CARE_LOG_TITLE, SESSIONS_SUBJECT);
   return renderSection(CARE_LOG_TITLE, [
     renderCaption(`Sessions in all: ${describeSessionCounts(view.trends.care)}`),
     renderTable(logs, [
@@ -53,17 +60,10 @@ function renderMonthName({ formatter }: ReportView, { range, isPartial }: CareRe
   return isPartial ? renderFigure(name, formatDaySpan(range.start, range.end, formatter.formatDayAndMonth)) : name;
 }
 
-export function renderCareRecord(view: ReportView): Markup {
-  const { trends, sections, hoursFormat } = view;
-  const hasCare = trends.care.comfort !== null || listLoggedSessionTypes(trends.care).length > 0;
-  const hasOtherColumnData =
-    (sections.has('flares') && trends.flareDayCount > 0) || (sections.has('symptoms') && trends.checkInCount > 0);
-  if (!hasCare && !hasOtherColumnData) return renderEmptySection(CARE_RECORD_TITLE, 'care logged');
-
-  const rows = computeCareRecord(trends.logs).map((month) => ({ ...month, name: renderMonthName(view, month) }));
-  const totalRow = { ...summarizePeriod(trends.logs), name: 'Whole period' };
-  const table = renderTable(rows.length > 1 ? [...rows, totalRow] : rows, [
-    { heading: 'Month', kind: 'key', renderCell: (row) => row.name },
+function renderWearTable({ sections, hoursFormat }: ReportView, rows: readonly CareRecordRow[]): Markup {
+  const hasSymptoms = sections.has('symptoms');
+  return renderTable(rows, [
+    MONTH_COLUMN,
     {
       heading: 'Days of compression',
       kind: 'number',
@@ -74,23 +74,49 @@ export function renderCareRecord(view: ReportView): Markup {
       kind: 'number',
       renderCell: (row) => renderDayAverage(row.compressionHours, (hours) => formatHours(hours, hoursFormat)),
     },
-    {
-      heading: `Comfort, 1\u00A0to\u00A0${MAX_LEVEL}`,
-      kind: 'number',
-      renderCell: (row) => renderEntryAverage(row.comfort),
-    },
-    { heading: 'Sessions', kind: 'text', renderCell: (row) => describeSessionCounts(row) || '–' },
+    { heading: `Comfort, 1 to ${MAX_LEVEL}`, kind: 'number', renderCell: (row) => renderEntryAverage(row.comfort) },
     sections.has('flares') && { heading: 'Flare days', kind: 'number', renderCell: (row) => row.flareDayCount },
-    sections.has('symptoms') && { heading: 'Pain', kind: 'number', renderCell: (row) => renderDayAverage(row.pain) },
-    sections.has('symptoms') && {
-      heading: 'Impact',
+    hasSymptoms && {
+      heading: `Pain, 0 to ${MAX_RATING}`,
+      kind: 'number',
+      renderCell: (row) => renderDayAverage(row.pain),
+    },
+    hasSymptoms && {
+      heading: `Impact, 0 to ${MAX_RATING}`,
       kind: 'number',
       renderCell: (row) => renderDayAverage(row.impact),
     },
   ]);
-  const caption = [
-    'Self-recorded, month by month. Wear is averaged over the days with compression.',
-    sections.has('symptoms') && ` Pain and impact are averages of the rated days, 0 to ${MAX_RATING}.`,
-  ];
-  return markup`<div class="care-record">${renderSection(CARE_RECORD_TITLE, [renderCaption(caption), table])}</div>`;
+}
+
+function renderSessionsTable({ trends }: ReportView, rows: readonly CareRecordRow[]): Markup {
+  const columns = listLoggedSessionTypes(trends.care).map((type): Column<CareRecordRow> => ({
+    heading: CARE_TYPE_LABELS[type],
+    kind: 'number',
+    renderCell: (row) => row.sessionCounts[type],
+  }));
+  const content =
+    columns.length > 0 ? renderTable(rows, [MONTH_COLUMN, ...columns]) : renderEmptyMessage(SESSIONS_SUBJECT);
+  return markup`<div class="unbroken"><h3>Sessions</h3>${content}</div>`;
+}
+
+export function renderCareRecord(view: ReportView): Markup {
+  const { trends, sections } = view;
+  const hasData =
+    trends.care.comfort !== null ||
+    listLoggedSessionTypes(trends.care).length > 0 ||
+    (sections.has('flares') && trends.flareDayCount > 0) ||
+    (sections.has('symptoms') && trends.checkInCount > 0);
+  if (!hasData) return renderEmptySection(CARE_RECORD_TITLE, 'care logged');
+
+  const rows: CareRecordRow[] = computeCareRecord(trends.logs).map((month) => ({
+    ...month,
+    name: renderMonthName(view, month),
+  }));
+  if (rows.length > 1) rows.push({ ...summarizePeriod(trends.logs), name: 'Whole period' });
+  return renderSection(CARE_RECORD_TITLE, [
+    renderCaption('Self-recorded, month by month. Under each average is the number of days or entries that it covers.'),
+    markup`<div class="unbroken">${renderWearTable(view, rows)}</div>`,
+    renderSessionsTable(view, rows),
+  ]);
 }

@@ -5,7 +5,7 @@ import { markup, type Content, type Markup } from './markup';
 export interface Column<Row> {
   heading: string;
   /** A `key` column names its row, and a `text` column holds the user's words and takes the spare width. */
-  kind?: 'key' | 'number' | 'text';
+  kind?: 'key' | 'number' | 'text' | 'source';
   renderCell: (row: Row) => Content;
 }
 
@@ -17,8 +17,12 @@ export function renderCaption(text: Content): Markup {
   return markup`<p class="caption">${text}</p>`;
 }
 
+export function renderEmptyMessage(subject: string): Markup {
+  return markup`<p class="empty">No ${subject} in this period.</p>`;
+}
+
 export function renderEmptySection(title: string, subject: string): Markup {
-  return renderSection(title, markup`<p class="empty">No ${subject} in this period.</p>`);
+  return renderSection(title, renderEmptyMessage(subject));
 }
 
 /** A `false` column is left out. */

@@ -27,7 +27,7 @@ html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-tex
 body { background: ${surface}; color: ${text}; font: 12px/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; }
 h1, .tile b { font: 500 26px/1.2 Georgia, 'Noto Serif', serif; }
 h2 { font-size: 15px; margin-bottom: 3px; }
-h3 { font-size: 12px; margin-top: 8px; }
+h3 { font-size: 12px; margin-top: 10px; }
 h2, h3, .caption, thead { break-after: avoid; }
 tr, li, figure, .tiles, .unbroken { break-inside: avoid; }
 header { display: flex; align-items: center; justify-content: space-between; gap: 12px; padding-bottom: 10px; border-bottom: 2px solid ${primary}; }
@@ -44,16 +44,16 @@ ol { padding-left: 24px; }
 li { margin-top: 3px; }
 li, td.text { white-space: pre-wrap; overflow-wrap: anywhere; }
 table { width: 100%; border-collapse: collapse; }
-.comparison, .table + .table { margin-top: 10px; }
+.comparison { margin-top: 10px; }
 th, td { padding: 5px 12px 5px 0; text-align: left; vertical-align: top; }
 th { font-size: 11px; font-weight: 400; vertical-align: bottom; }
 td { border-top: 1px solid ${border}; }
 th:last-child, td:last-child { padding-right: 0; }
 td.key { width: 1%; font-weight: 600; white-space: nowrap; }
 td.text { min-width: 110px; }
+td.source { width: 72px; color: ${textSecondary}; }
 .number { text-align: right; font-variant-numeric: tabular-nums; }
 td.number { white-space: nowrap; }
-.care-record td.text { width: 40%; font-size: 11px; }
 .count { display: inline-block; width: 28px; }
 .bar { display: inline-block; height: 8px; border-radius: 4px; background: ${flare}; }
 figure svg { display: block; width: 100%; }

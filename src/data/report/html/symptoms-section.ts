@@ -36,7 +36,7 @@ function renderBodySide({ areaDayCounts, checkInCount }: Trends, side: 'left' | 
 function renderAreas(trends: Trends): Markup {
   const { cx, cy, rx, ry } = BODY_MAP.head;
   const { areaDayCounts } = trends;
-  return markup`<figure class="areas"><figcaption><b>Days each area was marked</b></figcaption>
+  return markup`<figure class="areas"><figcaption><b>Days marked, by area</b></figcaption>
 <svg aria-hidden="true" viewBox="${BODY_MAP.viewBox}" fill="${PRINT_COLORS.surfaceMuted}">
 <g stroke="${PRINT_COLORS.border}"><ellipse cx="${cx}" cy="${cy}" rx="${rx}" ry="${ry}"/><path d="${BODY_MAP.torsoPath}"/>
 ${renderBodySide(trends, 'left')}<g transform="${BODY_MAP.mirrorTransform}">${renderBodySide(trends, 'right')}</g></g>
@@ -54,7 +54,7 @@ function describeLegend({ trends, sections }: ReportView): string {
   );
   const shading = sections.has('flares') && trends.flareDayCount > 0 ? ', shaded days are flares' : '';
   return (
-    `Self-rated at the day’s worst, 0 to ${MAX_RATING}.${hints.join('')} ` +
+    `Self-rated, 0 to ${MAX_RATING}, with symptoms at their worst that day.${hints.join('')} ` +
     `Dots are single days, the line is a ${MOVING_AVERAGE_DAY_COUNT}-day average${shading}.`
   );
 }

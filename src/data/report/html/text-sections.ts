@@ -1,4 +1,5 @@
-import { renderEmptySection, renderFigure, renderSection, renderTable } from './elements';
+import type { ReportNote } from '../report';
+import { renderEmptySection, renderSection, renderTable } from './elements';
 import { markup, type Content, type Markup } from './markup';
 import { formatReportDay, type ReportView } from './report-view';
 
@@ -20,19 +21,18 @@ export function renderQuestions({ questions: { upcoming, earlier } }: ReportView
 
 export function renderNotes(view: ReportView): Markup {
   if (view.notes.length === 0) return renderEmptySection(NOTES_TITLE, 'notes');
+  const getSourceLabel = ({ source }: ReportNote): string | null =>
+    view.sections.has(source.section) ? source.label : null;
   return renderSection(
     NOTES_TITLE,
     renderTable(view.notes, [
       {
         heading: 'Date',
         kind: 'key',
-        renderCell: ({ day, source }) =>
-          renderFigure(
-            day === null ? 'Before this period' : formatReportDay(view, day),
-            view.sections.has(source.section) && source.label,
-          ),
+        renderCell: ({ day }) => (day === null ? 'Before this period' : formatReportDay(view, day)),
       },
       { heading: 'Note', kind: 'text', renderCell: (note) => note.text },
+      view.notes.some(getSourceLabel) && { heading: 'From', kind: 'source', renderCell: getSourceLabel },
     ]),
   );
 }
