@@ -23,13 +23,14 @@ async function dragOnChart(page: Page, deltaX: number, deltaY: number) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await launchApp(page, { sample: 'four-months', path: '/trends' });
+  await launchApp(page, { sample: 'four-months', path: '/trends', options: { Subscription: 'active' } });
+  await page.getByText(/of 30 days rated/).waitFor();
 });
 
 test('a sideways drag on a chart reads out the day under the finger', async ({ page }) => {
-  await dragOnChart(page, 100, 0);
+  await dragOnChart(page, 112, 0);
 
-  await expect(page.getByText(/^Mon,? 11 Jan: /)).toBeVisible();
+  await expect(page.getByText(/^Fri,? 8 Jan: /)).toBeVisible();
 });
 
 test('a vertical drag on a chart scrolls the screen and selects no day', async ({ page }) => {

@@ -1,0 +1,141 @@
+import { buildCheckIn, buildCompression, buildFlare, TODAY } from '@dev/testing/records';
+import { MAX_SHORT_TEXT_LENGTH } from '@/constants/limits';
+import type { SymptomEntry } from '../check-ins/symptom-entry';
+import { addDays, getRangeEndingOn } from '../dates/days';
+import { createDayLogs, type TrendRecords } from './day-log';
+import { describeObservation, describeObservationDays, formatObservationQuestion } from './descriptions';
+import { findObservations, type Observation } from './observations';
+
+const RANGE = getRangeEndingOn(TODAY, 30);
+
+/** `days` become consecutive check-ins from the start of the range, 14 December. */
+function observe(days: Partial<SymptomEntry>[], records: Partial<TrendRecords> = {}) {
+  const checkIns = days.map((day, index) => buildCheckIn({ pain: null, ...day, date: addDays(RANGE.start, index) }));
+  return findObservations(createDayLogs({ checkIns, flares: [], careEntries: [], ...records }, RANGE, TODAY));
+}
+
+function observeHeat(painWith: number[], painWithout: number[]) {
+  return observe([
+    ...painWith.map((pain): Partial<SymptomEntry> => ({ pain, triggers: ['heat'] })),
+    ...painWithout.map((pain) => ({ pain })),
+  ]);
+}
+
+function repeat<Value>(count: number, value: Value): Value[] {
+  return Array<Value>(count).fill(value);
+}
+
+test('two days with a factor are too few', () => {
+  expect(observeHeat([9, 9], repeat(10, 2))).toEqual([]);
+});
+
+test('a difference below 1 point is left out, however steady', () => {
+  expect(observeHeat([...repeat(14, 5), 4], repeat(15, 4))).toEqual([]);
+});
+
+test('a large difference within the noise is left out', () => {
+  expect(observeHeat([2, 6, 10], [0, 4, 8])).toEqual([]);
+});
+
+test('a difference of exactly 1 with a score of exactly 3 is shown', () => {
+  // 1 / (0.5 × √(1/3 + 1/9)) = 3
+  expect(observeHeat(repeat(3, 5), repeat(9, 4))).toMatchObject([{ difference: 1, score: expect.closeTo(3) }]);
+});
+
+test('the minimum deviation keeps identical ratings from scoring infinitely', () => {
+  expect(observeHeat(repeat(3, 5), repeat(8, 4))).toEqual([]);
+});
+
+test('the trigger of a flare is present on each of its days, and only rated flare days are counted', () => {
+  const flares = [buildFlare({ startDate: '2026-12-14', endDate: '2026-12-16', triggers: ['travel'] })];
+
+  const observations = observe(
+    [{ pain: 8 }, { pain: null }, { pain: 8 }, { pain: 8, triggers: ['travel'] }, ...repeat(4, { pain: 2 })],
+    { flares },
+  );
+
+  expect(observations).toMatchObject([{ factor: 'travel', dayCountWith: 3, dayCountWithout: 4, flareDayCount: 2 }]);
+});
+
+test('compression is a factor', () => {
+  const careEntries = ['14', '15', '16'].map((day) => buildCompression({ date: `2026-12-${day}T08:00` }));
+
+  const observations = observe([...repeat(3, { heaviness: 2 }), ...repeat(3, { heaviness: 6 })], { careEntries });
+
+  expect(observations).toMatchObject([{ factor: 'compression', symptom: 'heaviness', difference: -4 }]);
+});
+
+test('each factor keeps only its highest score', () => {
+  const observations = observe([
+    ...repeat<Partial<SymptomEntry>>(3, { pain: 5, fatigue: 9, triggers: ['heat'] }),
+    ...repeat(3, { pain: 2, fatigue: 2 }),
+  ]);
+
+  expect(observations).toMatchObject([{ symptom: 'fatigue' }]);
+});
+
+test('ties go by factor, then by symptom, and three are kept', () => {
+  const observations = observe([
+    ...repeat<Partial<SymptomEntry>>(3, { swelling: 8, energy: 8, triggers: ['cycle', 'stress', 'travel', 'heat'] }),
+    ...repeat(3, { swelling: 2, energy: 2 }),
+  ]);
+
+  expect(observations.map(({ factor, symptom }) => `${factor} ${symptom}`)).toEqual([
+    'heat swelling',
+    'travel swelling',
+    'stress swelling',
+  ]);
+});
+
+test('impact and mood have no prompts', () => {
+  const observations = observe([
+    ...repeat<Partial<SymptomEntry>>(5, { impact: 9, mood: 1, triggers: ['heat'] }),
+    ...repeat(5, { impact: 1, mood: 5 }),
+  ]);
+
+  expect(observations).toEqual([]);
+});
+
+describe('wording', () => {
+  const observation: Observation = {
+    factor: 'heat',
+    symptom: 'heaviness',
+    difference: 2,
+    score: 4,
+    dayCountWith: 5,
+    dayCountWithout: 21,
+    flareDayCount: 5,
+  };
+
+  test.each<[Partial<Observation>, string]>([
+    [{}, 'Heaviness averaged 2 points higher on days with heat logged'],
+    [{ difference: 1.04, factor: 'sleep' }, 'Heaviness averaged 1 point higher on days with poor sleep logged'],
+    [
+      { difference: -1.25, factor: 'compression' },
+      'Heaviness averaged 1.3 points lower on days with 6 h or more of compression logged',
+    ],
+  ])('%j reads "%s"', (changes, expected) => {
+    expect(describeObservation({ ...observation, ...changes })).toBe(`${expected} — worth noting for your clinician.`);
+  });
+
+  test.each([
+    [5, 'all'],
+    [2, '2'],
+    [0, 'none'],
+  ])('%i flare days of 5 read "%s"', (flareDayCount, expected) => {
+    expect(describeObservationDays({ ...observation, flareDayCount })).toBe(
+      `5 days with heat (${expected} during flares), 21 without`,
+    );
+  });
+
+  test('the longest question fits an appointment', () => {
+    const question = formatObservationQuestion({
+      ...observation,
+      factor: 'compression',
+      symptom: 'tenderness',
+      difference: 9.9,
+    });
+
+    expect(question.length).toBeLessThanOrEqual(MAX_SHORT_TEXT_LENGTH);
+  });
+});

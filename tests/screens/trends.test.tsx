@@ -1,0 +1,264 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { createFakeServices } from '@dev/testing/fake-services';
+import { launchApp, settleApp } from '@dev/testing/launch-app';
+import {
+  buildAppointment,
+  buildCareEntry,
+  buildCheckIn,
+  buildCompression,
+  buildFlare,
+  TODAY,
+} from '@dev/testing/records';
+import {
+  openTab,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  setAppState,
+  setRating,
+} from '@dev/testing/user-actions';
+import { getNextAppointment } from '@/data/care/appointment-repository';
+import type { SymptomEntry } from '@/data/check-ins/symptom-entry';
+import { addDays } from '@/data/dates/days';
+
+const THRESHOLD_MESSAGE = 'Log at least 5 days to see trends';
+
+/** One check-in for each element of `days`. The last is on `lastDay`. */
+function buildCheckIns(days: Partial<SymptomEntry>[], lastDay = TODAY) {
+  return days.map((fields, index) => buildCheckIn({ ...fields, date: addDays(lastDay, index + 1 - days.length) }));
+}
+
+function buildPainCheckIns(ratings: (number | null)[], lastDay = TODAY) {
+  return buildCheckIns(
+    ratings.map((pain) => ({ pain })),
+    lastDay,
+  );
+}
+
+function launchTrends(records = {}, options = {}) {
+  return launchApp({ url: '/trends', records, ...options });
+}
+
+/** Gives the chart a width at which each of 7 days has 40 points, after an axis of 24. */
+function layOutChart(name: RegExp) {
+  const chart = screen.getByRole('img', { name });
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 304 } } });
+  return chart;
+}
+
+function tapChart(name: RegExp, locationX: number) {
+  const chart = layOutChart(name);
+  const event = { nativeEvent: { locationX, pageX: locationX, pageY: 300 } };
+  fireEvent(chart, 'responderGrant', event);
+  fireEvent(chart, 'responderRelease', event);
+}
+
+test('acceptance 6: four check-ins show the threshold message, and a fifth renders the chart', async () => {
+  await launchApp({ records: { symptomEntries: buildPainCheckIns([3, 4, 5, 6], addDays(TODAY, -1)) } });
+  await openTab('Trends');
+  expect(screen.getByText(THRESHOLD_MESSAGE)).toBeOnTheScreen();
+  expect(screen.getByText(/^4 of 5 days/)).toBeOnTheScreen();
+
+  await pressButton('Add a check-in');
+  await setRating('Pain', 7);
+  await pressButton('Save check-in');
+
+  expect(screen.queryByText(THRESHOLD_MESSAGE)).toBeNull();
+  layOutChart(/^Pain chart.* Average 5 of 10 over 5 rated days\. Lowest 3, highest 7\./);
+  expect(screen.getByTestId('daily-dots', { includeHiddenElements: true }).props.d.match(/M/g)).toHaveLength(5);
+});
+
+test('acceptance 7: of three flares, the two tagged heat give heat a count of 2', async () => {
+  const flares = [
+    buildFlare({ startDate: '2027-01-06', endDate: '2027-01-06', triggers: ['heat'] }),
+    buildFlare({ startDate: '2027-01-08', endDate: '2027-01-09', triggers: ['sleep'] }),
+    buildFlare({ startDate: '2027-01-11', triggers: ['standing', 'heat'] }),
+  ];
+
+  await launchTrends({ flares });
+
+  expect(screen.getByText('3 flares in these 7 days')).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: 'Heat, 2 flares' })).toHaveTextContent('Heat2');
+});
+
+test('"Add a check-in" opens the latest day that has none', async () => {
+  await launchTrends({ symptomEntries: buildPainCheckIns([3, 4]) });
+
+  await pressButton('Add a check-in');
+
+  expect(screen.getByText(/^Sunday,? 10 January/)).toBeOnTheScreen();
+});
+
+test('a deletion shows at once', async () => {
+  await launchTrends({ symptomEntries: buildPainCheckIns([3, 4, 5, 6, 7]) });
+  await openTab('History');
+  fireEvent.press(screen.getAllByRole('button', { name: /Pain 7/ })[0]);
+  await settleApp();
+
+  await pressButton(/^Delete/);
+  await pressButton('Delete');
+  await openTab('Trends');
+
+  expect(screen.getByText(THRESHOLD_MESSAGE)).toBeOnTheScreen();
+});
+
+test('the range moves on when the app returns on a later day', async () => {
+  const { services } = await launchTrends({ symptomEntries: buildPainCheckIns([3, 4, 5, 6, 7], '2027-01-10') });
+
+  services.clock.setLocalTime('2027-01-13T08:00');
+  await setAppState(services, 'active');
+
+  expect(screen.getByText(THRESHOLD_MESSAGE)).toBeOnTheScreen();
+});
+
+test('a failed load offers a retry', async () => {
+  const services = createFakeServices();
+  await launchApp({ services });
+  const connection = await services.databaseStorage.openConnection();
+  const spy = jest.spyOn(connection, 'getAllAsync').mockRejectedValue(new Error('disk I/O error'));
+  await openTab('Trends');
+  spy.mockRestore();
+
+  await pressButton('Try again');
+
+  expect(screen.getByText(THRESHOLD_MESSAGE)).toBeOnTheScreen();
+});
+
+describe('charts', () => {
+  const records = {
+    symptomEntries: buildPainCheckIns([8, 2, 4, 6, null, 0, 3, 9]).map((entry) => ({ ...entry, impact: 2 })),
+    flares: [buildFlare({ startDate: '2027-01-08', endDate: '2027-01-08' })],
+  };
+
+  test.each([
+    [124, /^Fri,? 8 Jan: 6 of 10 · average 5 · flare$/],
+    [164, /^Sat,? 9 Jan: not rated · average 5$/],
+    [204, /^Sun,? 10 Jan: 0 of 10 · average 4$/],
+  ])('a tap at x = %i reads out %s', async (x, expected) => {
+    await launchTrends(records);
+
+    tapChart(/^Pain chart/, x);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test('each chosen symptom has its own chart', async () => {
+    await launchTrends(records);
+
+    await pressControl('checkbox', 'Impact');
+
+    expect(screen.getAllByRole('img', { name: / chart, / })).toHaveLength(2);
+    expect(screen.getByRole('img', { name: /^Impact chart.* Average 2 of 10/ })).toBeOnTheScreen();
+  });
+
+  test('a symptom without ratings says so', async () => {
+    await launchTrends(records);
+
+    await pressControl('checkbox', 'Mood');
+
+    expect(screen.getByText(/^Not rated in these 7 days/)).toBeOnTheScreen();
+  });
+
+  test('a subscriber sees the previous period', async () => {
+    await launchTrends(records, { hasPlus: true });
+
+    await pressControl('radio', '7 days');
+
+    expect(screen.getByText('The 7 days before averaged 8 (1 rated)')).toBeOnTheScreen();
+  });
+
+  test('a free user does not see the previous period', async () => {
+    await launchTrends(records);
+
+    expect(screen.getByText('6 of 7 days rated')).toBeOnTheScreen();
+    expect(screen.queryByText(/days before/)).toBeNull();
+  });
+
+  test('a locked range opens the Paywall, and is shown after Restore', async () => {
+    const { services } = await launchTrends(records);
+    services.billing.options.subscription.set('restorable');
+
+    await pressControl('radio', '90 days, with Plus');
+    await pressButton('Restore');
+
+    expect(await screen.findByText('7 of 90 days rated')).toBeOnTheScreen();
+  });
+
+  test('a lapsed subscription falls back to 7 days', async () => {
+    const { services } = await launchTrends(records, { hasPlus: true });
+
+    services.billing.options.subscription.set('none');
+    await setAppState(services, 'active');
+
+    expect(screen.getByText('6 of 7 days rated')).toBeOnTheScreen();
+  });
+});
+
+describe('cards', () => {
+  const hotDay: Partial<SymptomEntry> = { heaviness: 6, pain: 5, triggers: ['heat'], bruising: true };
+  const otherDay: Partial<SymptomEntry> = { heaviness: 4, pain: 5, areas: [{ area: 'ankles', side: 'left' }] };
+  const symptomEntries = buildCheckIns([hotDay, hotDay, hotDay, otherDay, otherDay, otherDay, otherDay]);
+  const compressionEntries = ['10', '11', '12'].map((day) =>
+    buildCompression({ date: `2027-01-${day}T08:00`, hoursWorn: 7.5 }),
+  );
+
+  test('a prompt shows its day counts', async () => {
+    await launchTrends({ symptomEntries });
+
+    expect(
+      screen.getByText(
+        'Heaviness averaged 2 points higher on days with heat logged — worth noting for your clinician.',
+      ),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('3 days with heat (none during flares), 4 without')).toBeOnTheScreen();
+  });
+
+  test('"Add to my questions", pressed twice, adds one question to the next appointment', async () => {
+    const app = await launchTrends({ symptomEntries, careEntries: [buildAppointment()] });
+
+    await pressButtonTwice('Add to my questions');
+
+    expect(await app.readDatabase((sql) => getNextAppointment(sql, TODAY))).toMatchObject({
+      questions: ['Heaviness averaged 2 points higher on days with heat logged. Is that worth looking at?'],
+    });
+  });
+
+  test('compression is compared with heaviness, and with pain on request', async () => {
+    await launchTrends({ symptomEntries, careEntries: compressionEntries });
+    expect(screen.getByRole('img', { name: '6 h or more: average 4 over 3 days' })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: 'Under 6 h or none logged: average 5.5 over 4 days' })).toBeOnTheScreen();
+
+    await pressControl('radio', 'Pain');
+
+    expect(screen.getByRole('img', { name: '6 h or more: average 5 over 3 days' })).toBeOnTheScreen();
+  });
+
+  test('areas and bruising are counted in days', async () => {
+    await launchTrends({ symptomEntries });
+
+    expect(screen.getByRole('img', { name: 'Ankles, 4 days: left 4, right 0' })).toBeOnTheScreen();
+    expect(screen.getByText('Logged on 3 of 7 days with a check-in')).toBeOnTheScreen();
+  });
+
+  test('care is listed by type, with hours in the chosen format', async () => {
+    const careEntries = [
+      ...compressionEntries,
+      buildCareEntry({ type: 'pump' }),
+      buildCareEntry({ type: 'water_exercise' }),
+    ];
+
+    await launchTrends({ symptomEntries, careEntries }, { settings: { hoursFormat: 'hoursAndMinutes' } });
+
+    for (const text of ['7 h 30 min on average', 'Pneumatic pump', 'Water exercise']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('each card without data says so', async () => {
+    await launchTrends({ symptomEntries: buildPainCheckIns([3, 4, 5, 6, 7]) });
+
+    for (const text of [/^Nothing stands out/, /^No flares/, /^Needs heaviness/, /^Mark areas/, /^No care/]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+});
