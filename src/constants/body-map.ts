@@ -23,3 +23,13 @@ export const LEFT_AREA_PATHS: Record<Area, string> = {
 };
 
 export const AREAS_TOP_TO_BOTTOM: readonly Area[] = ['arms', 'hips', 'thighs', 'knees', 'calves', 'ankles'];
+
+/** Touch targets, larger than the shapes, in percent of the map. `outer` and `inner` count from the side's edge. */
+export const AREA_TARGETS: Record<Area, { top: number; bottom: number; inner: number; outer: number }> = {
+  arms: { top: 14, bottom: 52, outer: 0, inner: 26 },
+  hips: { top: 32, bottom: 49, outer: 26, inner: 50 },
+  thighs: { top: 49, bottom: 64, outer: 16, inner: 50 },
+  knees: { top: 64, bottom: 75, outer: 0, inner: 50 },
+  calves: { top: 75, bottom: 87, outer: 0, inner: 50 },
+  ankles: { top: 87, bottom: 100, outer: 0, inner: 50 },
+};

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
-import { BODY_MAP, LEFT_AREA_PATHS } from '@/constants/body-map';
+import { AREA_TARGETS, BODY_MAP, LEFT_AREA_PATHS } from '@/constants/body-map';
 import { AREAS, type Area } from '@/constants/vocabulary';
 import { Text } from './text';
 import { useColors } from './theme';
@@ -18,6 +18,29 @@ interface BodyMapProps {
   onPressArea?: (area: Area, side: BodySide) => void;
 }
 
+function TouchTargets({ onPressArea }: Required<Pick<BodyMapProps, 'onPressArea'>>): ReactNode {
+  return BODY_SIDES.flatMap((side) =>
+    AREAS.map((area) => {
+      const { top, bottom, outer, inner } = AREA_TARGETS[area];
+      return (
+        <Pressable
+          key={`${side}-${area}`}
+          testID={`body-map-${side}-${area}`}
+          tabIndex={-1}
+          onPress={() => onPressArea(area, side)}
+          style={{
+            position: 'absolute',
+            [side]: `${outer}%`,
+            width: `${inner - outer}%`,
+            top: `${top}%`,
+            height: `${bottom - top}%`,
+          }}
+        />
+      );
+    }),
+  );
+}
+
 /** Hidden from screen readers, because the list beside the map holds the same information. */
 export function BodyMap({ width, getShade, tone = 'primary', onPressArea }: BodyMapProps): ReactNode {
   const colors = useColors();
@@ -32,13 +55,7 @@ export function BodyMap({ width, getShade, tone = 'primary', onPressArea }: Body
             {AREAS.map((area) => (
               <G key={area}>
                 <Path d={LEFT_AREA_PATHS[area]} fill={colors.border} />
-                <Path
-                  testID={`body-map-${side}-${area}`}
-                  d={LEFT_AREA_PATHS[area]}
-                  fill={colors[tone]}
-                  fillOpacity={getShade(area, side)}
-                  onPress={onPressArea && (() => onPressArea(area, side))}
-                />
+                <Path d={LEFT_AREA_PATHS[area]} fill={colors[tone]} fillOpacity={getShade(area, side)} />
               </G>
             ))}
           </G>
@@ -52,6 +69,7 @@ export function BodyMap({ width, getShade, tone = 'primary', onPressArea }: Body
           R
         </Text>
       </View>
+      {onPressArea && <TouchTargets onPressArea={onPressArea} />}
     </View>
   );
 }
