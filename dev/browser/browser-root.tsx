@@ -34,6 +34,16 @@ function persistOption(option: Option): void {
   option.store.subscribe((value) => localStorage.setItem(key, value));
 }
 
+/** victory-native passes a native-only prop to SVG elements, which React reports in a browser only. */
+function ignoreVictoryWarning(): void {
+  const logError = console.error;
+  console.error = (...args) => {
+    const isVictoryWarning = String(args[0]).startsWith('React does not recognize') && args[1] === 'accessibilityHint';
+    if (!isVictoryWarning) logError(...args);
+  };
+}
+
+ignoreVictoryWarning();
 const services = createBrowserServices();
 listOptions(services).forEach(persistOption);
 Object.assign(window, { automation: createAutomation(services) });
