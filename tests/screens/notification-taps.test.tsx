@@ -2,8 +2,8 @@ import { act, screen } from 'expo-router/testing-library';
 import { launchWithAppLock, queryLockScreen } from '@dev/testing/app-lock';
 import { createFakeServices } from '@dev/testing/fake-services';
 import { launchApp, renderApp, settleApp, type LaunchedApp } from '@dev/testing/launch-app';
-import { TODAY, TOMORROW, YESTERDAY } from '@dev/testing/records';
-import { pressButton, pressControl, setRating } from '@dev/testing/user-actions';
+import { buildAppointment, TODAY, TOMORROW, YESTERDAY } from '@dev/testing/records';
+import { pressButton, pressControl, setRating, typeText } from '@dev/testing/user-actions';
 import type { ReminderType } from '@/constants/vocabulary';
 import { getCheckIn } from '@/data/check-ins/check-in-repository';
 
@@ -72,6 +72,14 @@ test('a tap shows its screen only after unlock', async () => {
   services.authenticator.options.outcome.set('succeeds');
   await settleApp();
   expect(await screen.findByRole('button', { name: 'Save check-in' })).toBeOnTheScreen();
+});
+
+test('a compression tap asks before it drops a typed question', async () => {
+  const app = await launchApp({ url: '/appointment', records: { careEntries: [buildAppointment()] } });
+  await typeText('New question', 'Is it time for new garments?');
+  await tapNotification(app, 'compression');
+  await pressButton('Keep editing');
+  expect(screen.getByDisplayValue('Is it time for new garments?')).toBeVisible();
 });
 
 describe('with an open check-in draft', () => {
