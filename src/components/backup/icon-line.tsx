@@ -15,6 +15,6 @@ export function IconLine({ icon, color, text }: { icon: IconSource; color: Color
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: SPACING.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
 });
