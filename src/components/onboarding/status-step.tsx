@@ -20,7 +20,7 @@ export function StatusStep({ onContinue }: { onContinue: () => void }): ReactNod
     <OnboardingStep
       stepNumber={2}
       title="Where are you with lipedema?"
-      introduction="This appears only on reports you make. You can change it in Settings."
+      introduction="This is printed on reports you make. You can change it in Settings."
       buttons={<Button label="Continue" disabled={status === null} onPress={saving.run} />}
     >
       <View role="radiogroup" aria-label="Lipedema status" style={styles.options}>
