@@ -39,15 +39,10 @@ function launchTrends(records = {}, options = {}) {
   return launchApp({ url: '/trends', records, ...options });
 }
 
-/** Gives the chart a width at which each of 7 days has 40 points, after an axis of 24. */
-function layOutChart(name: RegExp) {
+/** Taps a chart in which each of 7 days is 40 points wide, after an axis of 24. */
+function tapChart(name: RegExp, locationX: number) {
   const chart = screen.getByRole('img', { name });
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 304 } } });
-  return chart;
-}
-
-function tapChart(name: RegExp, locationX: number) {
-  const chart = layOutChart(name);
   const event = { nativeEvent: { locationX, pageX: locationX, pageY: 300 } };
   fireEvent(chart, 'responderGrant', event);
   fireEvent(chart, 'responderRelease', event);
@@ -64,7 +59,9 @@ test('acceptance 6: four check-ins show the threshold message, and a fifth rende
   await pressButton('Save check-in');
 
   expect(screen.queryByText(THRESHOLD_MESSAGE)).toBeNull();
-  layOutChart(/^Pain chart.* Average 5 of 10 over 5 rated days\. Lowest 3, highest 7\./);
+  expect(
+    screen.getByRole('img', { name: /^Pain chart.* Average 5 of 10 over 5 rated days\. Lowest 3, highest 7\./ }),
+  ).toBeOnTheScreen();
   expect(screen.getByTestId('daily-dots', { includeHiddenElements: true }).props.d.match(/M/g)).toHaveLength(5);
 });
 
@@ -164,14 +161,14 @@ describe('charts', () => {
 
     await pressControl('radio', '7 days');
 
-    expect(screen.getByText('The 7 days before averaged 8 (1 rated)')).toBeOnTheScreen();
+    expect(screen.getByText('Previous 7 days: 8 of 10, 1 rated')).toBeOnTheScreen();
   });
 
   test('a free user does not see the previous period', async () => {
     await launchTrends(records);
 
     expect(screen.getByText('6 of 7 days rated')).toBeOnTheScreen();
-    expect(screen.queryByText(/days before/)).toBeNull();
+    expect(screen.queryByText(/^Previous/)).toBeNull();
   });
 
   test('a locked range opens the Paywall, and is shown after Restore', async () => {

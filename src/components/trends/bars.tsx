@@ -1,10 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING, type ColorName, type Tone } from '@/constants/theme';
 import { Text } from '../ui/text';
 import { useColors } from '../ui/theme';
 
 const BAR_HEIGHT = 10;
+const COUNT_WIDTH = 22;
+/** Body text does not grow beyond this. */
+const MAX_FONT_SCALE = 2;
+
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
 
 interface BarProps {
   /** From 0 to 1. */
@@ -24,6 +31,8 @@ export function Bar({ fraction, tone, trackColor = 'surfaceMuted' }: BarProps): 
 
 interface CountRowProps {
   label: string;
+  /** Fits the card's longest label at the default font size, so that its bars are equally long. */
+  labelWidth: number;
   count: number;
   /** The count that fills the bar. */
   total: number;
@@ -31,14 +40,15 @@ interface CountRowProps {
   accessibilityLabel: string;
 }
 
-export function CountRow({ label, count, total, tone, accessibilityLabel }: CountRowProps): ReactNode {
+export function CountRow({ label, labelWidth, count, total, tone, accessibilityLabel }: CountRowProps): ReactNode {
+  const fontScale = useFontScale();
   return (
     <View accessible role="img" aria-label={accessibilityLabel} style={styles.row}>
-      <Text style={styles.label}>{label}</Text>
+      <Text style={{ minWidth: labelWidth * fontScale }}>{label}</Text>
       <View style={styles.bar}>
         <Bar fraction={count / total} tone={tone} />
       </View>
-      <Text variant="bodyStrong" style={styles.count}>
+      <Text variant="bodyStrong" style={[styles.count, { minWidth: COUNT_WIDTH * fontScale }]}>
         {count}
       </Text>
     </View>
@@ -48,7 +58,6 @@ export function CountRow({ label, count, total, tone, accessibilityLabel }: Coun
 const styles = StyleSheet.create({
   track: { height: BAR_HEIGHT, borderRadius: RADII.full, overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { minWidth: '32%', flexShrink: 1 },
   bar: { flex: 1, minWidth: SPACING.lg },
-  count: { minWidth: 24, textAlign: 'right' },
+  count: { textAlign: 'right' },
 });

@@ -8,7 +8,6 @@ import { useHoursFormatter } from '@/store/formatting';
 import { Card } from '../ui/card';
 import { CARE_TYPE_ICONS } from '../ui/entry-icons';
 import { ListRow } from '../ui/list-row';
-import { MessageCard } from './message-card';
 
 const TITLE = 'Care you logged';
 
@@ -17,7 +16,7 @@ export function CareCard({ trends: { care, logs } }: { trends: Trends }): ReactN
   const wear = care.compressionHours;
   const sessionTypes = listLoggedSessionTypes(care);
   if (!wear && sessionTypes.length === 0) {
-    return <MessageCard title={TITLE} message={`No care logged in these ${logs.length} days.`} />;
+    return <Card title={TITLE} subtitle={`No care logged in these ${logs.length} days.`} />;
   }
   return (
     <Card title={TITLE}>

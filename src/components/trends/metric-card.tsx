@@ -9,7 +9,6 @@ import { useHasPlus } from '@/store/subscription/entitlement';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
 import { createThemedStyles } from '../ui/theme';
-import { MessageCard } from './message-card';
 import { TrendChart } from './trend-chart';
 
 function LegendItem({ label, markStyle }: { label: string; markStyle: StyleProp<ViewStyle> }): ReactNode {
@@ -29,10 +28,7 @@ export function MetricCard({ trends, metric }: { trends: Trends; metric: Metric 
   const dayCount = trends.logs.length;
   if (!summary) {
     return (
-      <MessageCard
-        title={label}
-        message={`Not rated in these ${dayCount} days. Rate it in a check-in to see it here.`}
-      />
+      <Card title={label} subtitle={`Not rated in these ${dayCount} days. Rate it in a check-in to see it here.`} />
     );
   }
 
@@ -54,7 +50,8 @@ export function MetricCard({ trends, metric }: { trends: Trends; metric: Metric 
         </View>
         {previousAverage && (
           <Text variant="secondary">
-            The {dayCount} days before averaged {formatDecimal(previousAverage.mean)} ({previousAverage.count} rated)
+            Previous {dayCount} days: {formatDecimal(previousAverage.mean)} of {scale.maximum}, {previousAverage.count}{' '}
+            rated
           </Text>
         )}
       </View>

@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { METRIC_LABELS, METRICS, type Metric } from '@/constants/trends';
 import type { Trends } from '@/data/trends/trends';
+import { Card } from '../ui/card';
 import { Chip } from '../ui/chip';
-import { MessageCard } from './message-card';
 import { MetricCard } from './metric-card';
 
 const LEADING_METRIC = 'heaviness';
@@ -40,7 +40,7 @@ export function MetricCharts({ trends }: { trends: Trends }): ReactNode {
           />
         ))}
       </ScrollView>
-      {metrics.length === 0 && <MessageCard title="No chart chosen" message="Choose one or more symptoms above." />}
+      {metrics.length === 0 && <Card title="No chart chosen" subtitle="Choose one or more symptoms above." />}
       {metrics.map((metric) => (
         <MetricCard key={metric} trends={trends} metric={metric} />
       ))}

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { GRID_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import type { Metric } from '@/constants/trends';
@@ -17,6 +17,8 @@ const CHART_HEIGHT = 168;
 const AXIS_WIDTH = 24;
 /** Leaves room for a dot and a label at each end of the scale. */
 const VERTICAL_INSET = 10;
+/** The screen margin and the card's padding. */
+const HORIZONTAL_INSET = SPACING.xl + SPACING.lg;
 
 function DayMarker({ plot, index, value }: { plot: Plot; index: number; value: number | null }): ReactNode {
   const colors = useColors();
@@ -48,7 +50,8 @@ function AxisLabel({ children }: { children: ReactNode }): ReactNode {
 
 export function TrendChart({ trends, metric }: { trends: Trends; metric: Metric }): ReactNode {
   const formatter = useDateFormatter();
-  const [width, setWidth] = useState(0);
+  // The estimate lets the first render draw the chart. Layout corrects it only if it differs.
+  const [width, setWidth] = useState(useWindowDimensions().width - 2 * HORIZONTAL_INSET);
   const { logs } = trends;
   const series = trends.series[metric];
   const plot = useMemo<Plot>(
@@ -67,6 +70,11 @@ export function TrendChart({ trends, metric }: { trends: Trends; metric: Metric 
   const selectedIndex = logs.findIndex((log) => log.day === selectedDay);
   const axisLogs = [logs[0], logs[Math.floor(logs.length / 2)], logs.at(-1)].filter((log) => log !== undefined);
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden tab reports a width of 0.
+    if (layout.width > 0) setWidth(Math.round(layout.width));
+  }
+
   return (
     <View>
       <Text variant={selectedIndex < 0 ? 'caption' : 'captionStrong'} maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
@@ -76,12 +84,12 @@ export function TrendChart({ trends, metric }: { trends: Trends; metric: Metric 
         accessible
         role="img"
         aria-label={describeChart(trends, metric, formatter)}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onLayout={handleLayout}
         {...scrubbingProps}
       >
         <View aria-hidden style={styles.content}>
           <Svg width={width} height={CHART_HEIGHT}>
-            {plot.width > 0 && <TrendPlot plot={plot} series={series} flareSpans={trends.flareSpans} />}
+            <TrendPlot plot={plot} series={series} flareSpans={trends.flareSpans} />
             {selectedIndex >= 0 && (
               <DayMarker plot={plot} index={selectedIndex} value={series.values[selectedIndex] ?? null} />
             )}
@@ -104,7 +112,7 @@ export function TrendChart({ trends, metric }: { trends: Trends; metric: Metric 
 
 const styles = StyleSheet.create({
   // A touch's `locationX` is relative to the view that it hits, which must be the whole chart.
-  content: { pointerEvents: 'none' },
+  content: { pointerEvents: 'none', overflow: 'hidden' },
   tick: {
     position: 'absolute',
     width: AXIS_WIDTH - SPACING.xs,

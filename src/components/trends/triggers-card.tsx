@@ -5,14 +5,13 @@ import { listLoggedTriggers, type Trends } from '@/data/trends/trends';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
 import { CountRow } from './bars';
-import { MessageCard } from './message-card';
 
 const TITLE = 'Flares by trigger';
+const LABEL_WIDTH = 84;
 
 export function TriggersCard({ trends }: { trends: Trends }): ReactNode {
   const { flares, triggerCounts, logs } = trends;
-  if (flares.length === 0)
-    return <MessageCard title={TITLE} message={`No flares logged in these ${logs.length} days.`} />;
+  if (flares.length === 0) return <Card title={TITLE} subtitle={`No flares logged in these ${logs.length} days.`} />;
   const triggers = listLoggedTriggers(trends);
   return (
     <Card title={TITLE} subtitle={`${formatCount(flares.length, 'flare')} in these ${logs.length} days`}>
@@ -21,6 +20,7 @@ export function TriggersCard({ trends }: { trends: Trends }): ReactNode {
         <CountRow
           key={trigger}
           label={TRIGGER_LABELS[trigger]}
+          labelWidth={LABEL_WIDTH}
           count={triggerCounts[trigger]}
           total={flares.length}
           tone="flare"
