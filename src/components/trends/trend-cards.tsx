@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { MIN_TREND_CHECK_IN_COUNT } from '@/constants/trends';
 import type { Trends } from '@/data/trends/trends';
 import { Card } from '../ui/card';
@@ -10,7 +10,8 @@ import { ObservationCards } from './observation-cards';
 import { ThresholdCard } from './threshold-card';
 import { TriggersCard } from './triggers-card';
 
-export function TrendCards({ trends }: { trends: Trends }): ReactNode {
+/** Memoized, because the router renders the screen again each time its tab gains focus. */
+export const TrendCards = memo(function TrendCards({ trends }: { trends: Trends }): ReactNode {
   // The cards below the chart render after it has been drawn.
   const showsLowerCards = useDeferredValue(true, false);
 
@@ -40,4 +41,4 @@ export function TrendCards({ trends }: { trends: Trends }): ReactNode {
       )}
     </>
   );
-}
+});
