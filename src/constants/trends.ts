@@ -1,6 +1,6 @@
 import { RATING_LABELS } from './labels';
 import { MAX_LEVEL, MAX_RATING } from './limits';
-import { NAMED_TRIGGERS, RATINGS } from './vocabulary';
+import { CARE_TYPES, NAMED_TRIGGERS, RATINGS } from './vocabulary';
 
 export const TREND_DAY_COUNTS = [7, 30, 90] as const;
 /** Longer ranges need Plus. */
@@ -48,13 +48,5 @@ export const FACTORS = [...NAMED_TRIGGERS, 'compression'] as const;
 export type Factor = (typeof FACTORS)[number];
 
 /** The care types that are counted in sessions. Compression is counted in days, and a note is not care. */
-export const SESSION_TYPES = [
-  'movement',
-  'elevation',
-  'physio',
-  'mld',
-  'pump',
-  'water_exercise',
-  'appointment',
-] as const;
+export const SESSION_TYPES = CARE_TYPES.filter((type) => type !== 'compression' && type !== 'note');
 export type SessionType = (typeof SESSION_TYPES)[number];

@@ -116,7 +116,7 @@ export function renderCareRecord(view: ReportView): Markup {
   if (rows.length > 1) rows.push({ ...summarizePeriod(trends.logs), name: 'Whole period' });
   return renderSection(CARE_RECORD_TITLE, [
     renderCaption('Self-recorded, month by month. Under each average is the number of days or entries that it covers.'),
-    markup`<div class="unbroken">${renderWearTable(view, rows)}</div>`,
+    renderWearTable(view, rows),
     renderSessionsTable(view, rows),
   ]);
 }
