@@ -29,7 +29,7 @@ function createPhoneProject(platform) {
     transform: { '\\.mjs$': 'babel-jest' },
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
     testMatch: ['<rootDir>/{tests/screens,src/api,src/store,src/components}/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
+    testPathIgnorePatterns: [platform === 'ios' ? '.android.test.' : '.ios.test.'],
   };
 }
 

@@ -35,7 +35,7 @@ export async function typeText(label: Name, text: string) {
 }
 
 export async function setRating(label: string, value: number) {
-  fireEvent(await screen.findByTestId(`slider-${label}`, { includeHiddenElements: true }), 'slidingComplete', value);
+  fireEvent(await screen.findByTestId(`slider-${label}`, { includeHiddenElements: true }), 'valueChange', value);
   await settleApp();
 }
 

@@ -7,6 +7,7 @@ import { AreasCard } from '../form/areas-card';
 import { NoteCard } from '../form/form-text-field';
 import { TriggerChips } from '../form/trigger-chips';
 import { Card } from '../ui/card';
+import { Deferred } from '../ui/deferred';
 import { Text } from '../ui/text';
 import { MoodCard } from './mood-card';
 import { RatingSlider } from './rating-slider';
@@ -30,15 +31,17 @@ export function CheckInFields({ isToday }: { isToday: boolean }): ReactNode {
           />
         ))}
       </Card>
-      <Card style={styles.sliders}>
-        <RatingSlider name="impact" label={IMPACT_PROMPT} minLabel="Not at all" maxLabel="Completely" />
-      </Card>
-      <MoodCard />
-      <AreasCard title="Where do you feel it?" tone="primary" />
-      <Card title={`Anything going on ${dayName}?`}>
-        <TriggerChips triggers={NAMED_TRIGGERS} tone="primary" />
-      </Card>
-      <NoteCard placeholder="Anything you’d like to remember" />
+      <Deferred>
+        <Card style={styles.sliders}>
+          <RatingSlider name="impact" label={IMPACT_PROMPT} minLabel="Not at all" maxLabel="Completely" />
+        </Card>
+        <MoodCard />
+        <AreasCard title="Where do you feel it?" tone="primary" />
+        <Card title={`Anything going on ${dayName}?`}>
+          <TriggerChips triggers={NAMED_TRIGGERS} tone="primary" />
+        </Card>
+        <NoteCard placeholder="Anything you’d like to remember" />
+      </Deferred>
     </>
   );
 }

@@ -1,4 +1,3 @@
-import Slider from '@react-native-community/slider';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
@@ -12,6 +11,7 @@ import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { RatingTrack } from './rating-track';
+import { SliderTouchLayer } from './slider-touch-layer';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -62,7 +62,8 @@ export function RatingSlider({ name, label, minLabel = 'None', maxLabel = 'Worst
       </View>
       <View
         accessible
-        role="slider"
+        // iOS makes a view adjustable only for this legacy role, and not for `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={MAX_RATING}
@@ -73,22 +74,7 @@ export function RatingSlider({ name, label, minLabel = 'None', maxLabel = 'Worst
         style={styles.slider}
       >
         <RatingTrack value={value} />
-        <View aria-hidden style={styles.touchLayer}>
-          <Slider
-            testID={`slider-${label}`}
-            value={value ?? 0}
-            maximumValue={MAX_RATING}
-            step={1}
-            tapToSeek
-            minimumTrackTintColor="transparent"
-            maximumTrackTintColor="transparent"
-            thumbTintColor="transparent"
-            onValueChange={changeValue}
-            // Choosing 0 on an unrated slider is no change, so only this event reports it.
-            onSlidingComplete={changeValue}
-            style={styles.nativeSlider}
-          />
-        </View>
+        <SliderTouchLayer testID={`slider-${label}`} value={value} onChange={changeValue} />
       </View>
       <ScaleLabels minLabel={minLabel} maxLabel={maxLabel} />
     </View>
@@ -102,8 +88,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     marginBottom: -SPACING.sm,
+    // Where the header overlaps the slider, only its button takes touches.
+    zIndex: 1,
+    pointerEvents: 'box-none',
   },
-  label: { flex: 1 },
+  label: { flex: 1, pointerEvents: 'none' },
   clear: {
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
@@ -113,7 +102,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   slider: { height: SIZES.touchTarget, justifyContent: 'center', marginBottom: -SPACING.xs },
-  // iOS draws a shadow under a transparent thumb, and ignores touches on a view whose opacity is below 0.01.
-  touchLayer: { ...StyleSheet.absoluteFill, opacity: 0.02 },
-  nativeSlider: { height: SIZES.touchTarget },
 });

@@ -4,14 +4,14 @@ import { MAX_RATING } from '@/constants/limits';
 import { RADII } from '@/constants/theme';
 import { createThemedStyles } from '../ui/theme';
 
-const THUMB_SIZE = 28;
+export const THUMB_SIZE = 28;
 const TICK_SIZE = 3;
 const TICK_VALUES = Array.from({ length: MAX_RATING + 1 }, (_tick, value) => value);
 
 /** Draws a rating. A `null` value has a hollow thumb, so that it does not look like 0. */
 export function RatingTrack({ value }: { value: number | null }): ReactNode {
   const styles = useStyles();
-  const offset = `${((value ?? 0) / MAX_RATING) * 100}%` as const;
+  const percent = ((value ?? 0) / MAX_RATING) * 100;
   return (
     <View style={styles.track}>
       {/* The thumb's center travels along this inset view. */}
@@ -19,8 +19,8 @@ export function RatingTrack({ value }: { value: number | null }): ReactNode {
         {TICK_VALUES.map((tickValue) => (
           <View key={tickValue} style={styles.tick} />
         ))}
-        {value !== null && <View style={[styles.fill, { right: `${100 - parseFloat(offset)}%` }]} />}
-        <View style={[styles.thumb, value === null && styles.unratedThumb, { left: offset }]} />
+        {value !== null && <View style={[styles.fill, { right: `${100 - percent}%` }]} />}
+        <View style={[styles.thumb, value === null && styles.unratedThumb, { left: `${percent}%` }]} />
       </View>
     </View>
   );

@@ -14,6 +14,7 @@ import { LevelPicker } from '../form/level-picker';
 import { TriggerChips } from '../form/trigger-chips';
 import { useField } from '../form/use-field';
 import { Card, ListCard } from '../ui/card';
+import { Deferred } from '../ui/deferred';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { CareStepsCard } from './care-steps-card';
@@ -64,9 +65,11 @@ export function FlareFields(): ReactNode {
         </Text>
       </View>
       <TriggersCard />
-      <AreasCard title="Where is it?" tone="flare" />
-      <CareStepsCard />
-      <NoteCard placeholder="Anything you’d like to remember" />
+      <Deferred>
+        <AreasCard title="Where is it?" tone="flare" />
+        <CareStepsCard />
+        <NoteCard placeholder="Anything you’d like to remember" />
+      </Deferred>
     </>
   );
 }

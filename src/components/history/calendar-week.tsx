@@ -10,6 +10,8 @@ import { createThemedStyles } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
 import { DayDots, describeDayMarks } from './day-dots';
 
+export const WEEK_HEIGHT = 47;
+
 interface CalendarWeekProps {
   week: (DayMarks | null)[];
   selectedDay: Day | null;
@@ -58,8 +60,8 @@ export function CalendarWeek({ week, selectedDay, onPressDay }: CalendarWeekProp
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  week: { flexDirection: 'row' },
-  day: { flex: 1, height: 45, alignItems: 'center', gap: 2, paddingTop: 2 },
+  week: { height: WEEK_HEIGHT, flexDirection: 'row', paddingTop: 2 },
+  day: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 2 },
   band: { backgroundColor: colors.flareTint },
   bandStart: { borderTopLeftRadius: RADII.field, borderBottomLeftRadius: RADII.field },
   bandEnd: { borderTopRightRadius: RADII.field, borderBottomRightRadius: RADII.field },

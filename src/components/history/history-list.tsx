@@ -48,8 +48,8 @@ export function HistoryList({
       ListHeaderComponent={<View style={styles.stack}>{header}</View>}
       ListFooterComponent={<View style={[styles.stack, styles.footer]}>{replacement || renderStatus()}</View>}
       onEndReached={() => !replacement && hasNextPage && !isFetching && void fetchNextPage()}
-      initialNumToRender={2}
-      maxToRenderPerBatch={4}
+      initialNumToRender={1}
+      maxToRenderPerBatch={3}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

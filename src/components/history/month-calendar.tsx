@@ -17,7 +17,7 @@ import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { CalendarWeek } from './calendar-week';
+import { CalendarWeek, WEEK_HEIGHT } from './calendar-week';
 
 const NO_MARKS = { hasCheckIn: false, hasFlare: false, hasCare: false };
 
@@ -33,7 +33,7 @@ interface MonthCalendarProps {
 export function MonthCalendar({ month, selectedDay, onChangeMonth, onSelectDay }: MonthCalendarProps): ReactNode {
   const { locale } = useServices();
   const formatter = useDateFormatter();
-  const loadedMarks = useMonthMarks(month).data;
+  const marksQuery = useMonthMarks(month);
   const { openPicker, pickerSheet } = useDateTimePicker({
     title: 'Go to a day',
     mode: 'date',
@@ -41,11 +41,9 @@ export function MonthCalendar({ month, selectedDay, onChangeMonth, onSelectDay }
     onPick: (picked) => onSelectDay(getDay(picked)),
   });
 
-  // The grid is drawn at once, and gains its dots when they have loaded.
-  const days = listDays(getMonthRange(month)).map(
-    (day) => loadedMarks?.find((marks) => marks.day === day) ?? { day, ...NO_MARKS },
-  );
-  const weeks = arrangeInWeeks(days, locale.firstWeekday);
+  // Without its marks the grid would be drawn twice, so it waits for them unless they fail to load.
+  const blankDays = listDays(getMonthRange(month)).map((day) => ({ day, ...NO_MARKS }));
+  const weeks = arrangeInWeeks(marksQuery.data ?? blankDays, locale.firstWeekday);
   // The second week of a month has all seven days.
   const weekdayInitials = (weeks[1] ?? []).map((marks) => marks && formatter.formatWeekdayInitial(marks.day));
 
@@ -84,21 +82,23 @@ export function MonthCalendar({ month, selectedDay, onChangeMonth, onSelectDay }
           </Text>
         ))}
       </View>
-      {weeks.map((week, index) => (
-        <CalendarWeek
-          key={index}
-          week={week}
-          selectedDay={selectedDay}
-          onPressDay={(day) => onSelectDay(day === selectedDay ? null : day)}
-        />
-      ))}
+      {marksQuery.isPending && <View style={{ height: weeks.length * WEEK_HEIGHT }} />}
+      {!marksQuery.isPending &&
+        weeks.map((week, index) => (
+          <CalendarWeek
+            key={index}
+            week={week}
+            selectedDay={selectedDay}
+            onPressDay={(day) => onSelectDay(day === selectedDay ? null : day)}
+          />
+        ))}
       {pickerSheet}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 2, padding: SPACING.sm },
+  card: { gap: 0, padding: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   title: {
     flex: 1,

@@ -7,6 +7,7 @@ import { useConfirmationStore, type ConfirmationRequest } from '@/store/confirma
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 import { createThemedStyles } from '../ui/theme';
+import { useAnnouncement } from '../ui/use-announcement';
 import { useBackHandler } from '../ui/use-back-handler';
 import { Portal } from './portal';
 
@@ -16,6 +17,7 @@ function Dialog({ request }: { request: ConfirmationRequest }): ReactNode {
   const answerConfirmation = useConfirmationStore((state) => state.answerConfirmation);
   const cancelDialog = (): void => answerConfirmation(false);
   useBackHandler(cancelDialog);
+  useAnnouncement(`${request.title} ${request.message}`);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

@@ -3,17 +3,16 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '@/constants/theme';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
 import { createThemedStyles } from '../ui/theme';
+import { useAnnouncement } from '../ui/use-announcement';
 import { useBackHandler } from '../ui/use-back-handler';
 import { Portal } from './portal';
-import { useSwipeToDismiss } from './use-swipe-to-dismiss';
-
-const ENTER_DURATION_MS = 220;
+import { ENTER_DURATION_MS, useSheetMotion } from './use-sheet-motion';
 
 interface SheetProps {
   title: string;
@@ -25,33 +24,39 @@ interface SheetProps {
 function SheetLayer({ title, onDismiss, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { gesture, dragStyle } = useSwipeToDismiss(onDismiss);
+  const { gesture, motionStyle } = useSheetMotion(onDismiss);
   useBackHandler(onDismiss);
+  useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onDismiss} style={styles.layer}>
+    <View
+      collapsable={false}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onDismiss}
+      style={styles.layer}
+    >
       <Animated.View entering={FadeIn.duration(ENTER_DURATION_MS)} style={[StyleSheet.absoluteFill, styles.scrim]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.layer} />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={[styles.anchor, { paddingTop: insets.top + SPACING.xl }]}>
-        <Animated.View entering={SlideInDown.duration(ENTER_DURATION_MS)} style={styles.shrink}>
-          <Animated.View style={[styles.sheet, dragStyle]}>
-            <GestureDetector gesture={gesture}>
-              <View collapsable={false} style={styles.header}>
-                <Text variant="heading" role="heading" style={styles.layer}>
-                  {title}
-                </Text>
-                <IconButton icon={X} label="Close" onPress={onDismiss} />
-              </View>
-            </GestureDetector>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
-            >
-              {children}
-            </ScrollView>
-          </Animated.View>
+        <Animated.View style={[styles.sheet, motionStyle]}>
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false} style={styles.header}>
+              <Text variant="heading" role="heading" style={styles.layer}>
+                {title}
+              </Text>
+              <IconButton icon={X} label="Close" onPress={onDismiss} />
+            </View>
+          </GestureDetector>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
+          >
+            {children}
+          </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -71,7 +76,6 @@ const useStyles = createThemedStyles((colors) => ({
   layer: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
   anchor: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  shrink: { flexShrink: 1 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.card,

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
@@ -11,6 +11,7 @@ import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { createThemedStyles } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
+import { useAnnouncement } from '../ui/use-announcement';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10_000;
@@ -27,9 +28,9 @@ export function ToastView(): ReactNode {
     await toast?.action?.run();
   });
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(hideToast, toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [toast, hideToast]);

@@ -4,7 +4,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Flower2 from 'lucide-react-native/icons/flower-2';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GRID_MAX_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -22,13 +22,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ routeName, label, icon }) => {
+      {TABS.map(({ routeName, label, icon }, index) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? 'primary' : 'textSecondary';
         return (
           <Touchable
             key={routeName}
             role="tab"
+            // VoiceOver has no trait for this role, so the label names it.
+            aria-label={Platform.OS === 'ios' ? `${label}, tab, ${index + 1} of ${TABS.length}` : label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}
             style={styles.tab}

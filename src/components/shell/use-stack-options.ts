@@ -1,6 +1,9 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../ui/theme';
+
+const HEADER_HEIGHT = 72;
 
 /**
  * Routes in the `(modal)` group slide up and are swiped down. They are still cards of the one stack:
@@ -8,11 +11,17 @@ import { useColors } from '../ui/theme';
  */
 export function useStackOptions(): (props: { route: { name: string } }) => NativeStackNavigationOptions {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return ({ route }) => ({
     headerShown: false,
     contentStyle: { backgroundColor: colors.background },
-    ...(route.name.startsWith('(modal)/') && { animation: 'slide_from_bottom', gestureDirection: 'vertical' }),
+    ...(route.name.startsWith('(modal)/') && {
+      animation: 'slide_from_bottom',
+      gestureDirection: 'vertical',
+      // Without a limit, a drag anywhere on the screen, a slider's included, could start the dismissal.
+      gestureResponseDistance: { bottom: insets.top + HEADER_HEIGHT },
+    }),
     ...(isMotionReduced && { animation: 'fade' }),
   });
 }

@@ -35,7 +35,8 @@ export function SegmentedControl<Value>({ label, segments, value, onChange }: Se
             onPress={() => onChange(segment.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            {/* Android would create a flattened view without its radius once it gains a background. */}
+            <View collapsable={false} style={[styles.segment, isSelected && styles.selected]}>
               <Text variant={isSelected ? 'secondaryStrong' : 'secondary'} maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
                 {segment.label}
               </Text>

@@ -1,0 +1,6 @@
+import { useDeferredValue, type ReactNode } from 'react';
+
+/** Mounts `children` in the background, after the rest has been drawn. It is for content below the first screenful. */
+export function Deferred({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
