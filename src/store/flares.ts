@@ -4,15 +4,19 @@ import { readClock } from '@/data/dates/local-time';
 import { daySchema } from '@/data/field-schemas';
 import { getFlareRange, type Flare } from '@/data/flares/flare';
 import { createFlareDraft, toFlareDraft, toFlareInput, type FlareDraft } from '@/data/flares/flare-draft';
-import { deleteFlare, getFlare, saveFlare, setFlareEndDate } from '@/data/flares/flare-repository';
+import { deleteFlare, endActiveFlare, getFlare, saveFlare, setFlareEndDate } from '@/data/flares/flare-repository';
 import { useAction, type Action } from './actions';
+import { useHistoryViewStore } from './history-view';
 import { useDatabaseSnapshot } from './queries';
 import { useServices } from './services';
 import { useShowToast } from './toast';
 import { useWrite } from './writes';
 
-/** The route's parameters: `id` opens a stored flare, and `day` is the start of a new one. */
-export type FlareParams = { id?: string; day?: string };
+/**
+ * The route's parameters: `id` opens a stored flare, `day` is the start of a new one, and
+ * `replaces` is the id of the active flare that ends when the new one is saved.
+ */
+export type FlareParams = { id?: string; day?: string; replaces?: string };
 
 interface FlareEditor {
   query: UseQueryResult<{ draft: FlareDraft; isStored: boolean } | null>;
@@ -20,9 +24,10 @@ interface FlareEditor {
   remove: (id: string) => Promise<void>;
 }
 
-export function useFlareEditor({ id, day }: FlareParams): FlareEditor {
+export function useFlareEditor({ id, day, replaces }: FlareParams): FlareEditor {
   const { clock, generateId } = useServices();
   const write = useWrite();
+  const revealFlare = useHistoryViewStore((state) => state.revealFlare);
   const query = useDatabaseSnapshot(['flare'], async (sql) => {
     if (id === undefined) {
       const startDate = daySchema.safeParse(day).data ?? readClock(clock).today;
@@ -33,26 +38,24 @@ export function useFlareEditor({ id, day }: FlareParams): FlareEditor {
   });
   return {
     query,
-    save: (draft) => write((sql, now) => saveFlare(sql, toFlareInput(draft), now)),
+    async save(draft) {
+      const flare = await write(async (sql, now) => {
+        if (replaces !== undefined) await endActiveFlare(sql, replaces, now);
+        return saveFlare(sql, toFlareInput(draft), now);
+      });
+      revealFlare(flare, readClock(clock).today);
+    },
     remove: (flareId) => write((sql) => deleteFlare(sql, flareId)),
   };
-}
-
-/** Returns a function that ends `flare` on `endDate`, by default today. */
-export function useCloseFlare(flare: Flare): (endDate?: Day) => Promise<void> {
-  const write = useWrite();
-  return (endDate) =>
-    write((sql, now) => setFlareEndDate(sql, flare.id, endDate ?? getFlareRange(flare, now.today).end, now));
 }
 
 /** Ends `flare` and offers Undo. */
 export function useEaseFlare(flare: Flare): Action<[endDate?: Day]> {
   const { haptics } = useServices();
   const write = useWrite();
-  const closeFlare = useCloseFlare(flare);
   const showToast = useShowToast();
   return useAction(async (endDate) => {
-    await closeFlare(endDate);
+    await write((sql, now) => setFlareEndDate(sql, flare.id, endDate ?? getFlareRange(flare, now.today).end, now));
     haptics.playSuccess();
     showToast({
       message: 'Flare closed.',

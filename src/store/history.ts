@@ -9,6 +9,7 @@ import { listDayMarks, type DayMarks } from '@/data/history/day-marks';
 import {
   getHistoryDay,
   getHistoryPage,
+  hasEntries,
   type HistoryDay,
   type HistoryPage,
   type HistoryPageRequest,
@@ -31,6 +32,10 @@ export function useMonthMarks(month: Day): UseQueryResult<DayMarks[]> {
 export function useHistoryDay(day: Day): UseQueryResult<HistoryDay> {
   const today = useToday();
   return useDatabaseQuery(['historyDay', day, today], (sql) => getHistoryDay(sql, day, today));
+}
+
+export function useHasEntries(): boolean {
+  return useDatabaseQuery(['hasEntries'], hasEntries).data ?? false;
 }
 
 export function useHistoryDays(request: HistoryPageRequest): UseInfiniteQueryResult<HistoryDay[]> {

@@ -57,3 +57,13 @@ test('leaving the preparation screen with a typed question asks first', async ()
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('"Prepare a report" first adds a question that was typed', async () => {
+  const app = await launchApp({ records: { careEntries: [appointment] }, hasPlus: true });
+  await typeText('New question', 'Swimming?');
+
+  await pressButton('Prepare a report');
+
+  expect(app.getPathname()).toBe('/report');
+  expect(screen.getByText('2 questions')).toBeOnTheScreen();
+});

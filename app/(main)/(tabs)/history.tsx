@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FilterChips } from '@/components/history/filter-chips';
 import { HistoryList } from '@/components/history/history-list';
 import { MonthCalendar } from '@/components/history/month-calendar';
@@ -11,20 +11,16 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { TabTitle } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { getMonthRange, isDayInRange, MAX_DAY, type Day } from '@/data/dates/days';
-import type { HistoryFilter } from '@/data/history/history-repository';
+import { getMonthRange, isDayInRange, MAX_DAY } from '@/data/dates/days';
+import { useHasEntries } from '@/store/history';
+import { useHistoryViewStore } from '@/store/history-view';
 import { useToday } from '@/store/now';
-
-/** Without a `month`, the calendar follows today. */
-interface Selection {
-  month?: Day;
-  day?: Day;
-}
 
 export default function HistoryScreen(): ReactNode {
   const today = useToday();
-  const [filter, setFilter] = useState<HistoryFilter>('all');
-  const [{ month = today, day }, setSelection] = useState<Selection>({});
+  const { filter, setFilter, selection, setSelection } = useHistoryViewStore((state) => state);
+  const { month = today, day } = selection;
+  const hasEntries = useHasEntries();
   const monthRange = getMonthRange(month);
   const isCurrentMonth = isDayInRange(today, monthRange);
 
@@ -62,19 +58,15 @@ export default function HistoryScreen(): ReactNode {
     </>
   );
 
-  const emptyState =
-    isCurrentMonth && filter === 'all' ? (
-      <EmptyState
-        title="Your entries will appear here."
-        message="Start with today, or tap an earlier day to fill it in."
-      >
-        <Button label="Add a check-in" onPress={() => router.navigate('/check-in')} />
-      </EmptyState>
-    ) : (
-      <EmptyState title="Nothing to show" message="There are no entries like this up to the end of this month.">
-        <Button label="Show everything" variant="tinted" onPress={showEverything} />
-      </EmptyState>
-    );
+  const emptyState = !hasEntries ? (
+    <EmptyState title="Your entries will appear here." message="Start with today, or tap an earlier day to fill it in.">
+      <Button label="Add a check-in" onPress={() => router.navigate('/check-in')} />
+    </EmptyState>
+  ) : (
+    <EmptyState title="Nothing to show" message="There are no entries like this up to the end of this month.">
+      <Button label="Show everything" variant="tinted" onPress={showEverything} />
+    </EmptyState>
+  );
 
   return (
     <Screen isTab isScrollable={false}>

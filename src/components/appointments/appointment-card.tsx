@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
@@ -16,7 +15,7 @@ import { Card } from '../ui/card';
 import { CARE_TYPE_ICONS } from '../ui/entry-icons';
 import { ListRow } from '../ui/list-row';
 import { Text } from '../ui/text';
-import { QuestionField } from './question-field';
+import { PreparationForm } from './preparation-form';
 
 function describeDay(day: Day, today: Day, formatter: DateFormatter): string {
   const dayDifference = getDayDifference(today, day);
@@ -68,14 +67,7 @@ export function AppointmentCard({ appointment, maxQuestionCount }: AppointmentCa
           onPress={() => router.navigate('/appointment')}
         />
       )}
-      <QuestionField />
-      <Button
-        label="Prepare a report"
-        icon={FileText}
-        variant="text"
-        isCompact
-        onPress={() => router.navigate({ pathname: '/report', params: { preset: 'since-last-visit' } })}
-      />
+      <PreparationForm />
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import type { Time } from '@/data/dates/local-time';
 import type { Garment } from '@/data/garments/garment';
 import { useToday } from '@/store/now';
 import { TimeRow } from '../form/date-time-rows';
+import { FieldError } from '../form/field-error';
 import { FormDateRow } from '../form/form-date-row';
 import { FormTextField, NoteCard } from '../form/form-text-field';
 import { useField } from '../form/use-field';
@@ -44,7 +45,7 @@ function SessionCard({ isAppointment }: { isAppointment: boolean }): ReactNode {
 }
 
 export function CareFields({ entryId, garments }: { entryId: string; garments: Garment[] }): ReactNode {
-  const { value: type, setValue: setType } = useField<CareType>('type');
+  const { value: type, setValue: setType, error } = useField<CareType>('type');
   const noteCard = <NoteCard placeholder={type === 'note' ? 'Anything you’d like to remember' : 'Optional'} />;
   return (
     <>
@@ -62,6 +63,7 @@ export function CareFields({ entryId, garments }: { entryId: string; garments: G
           />
         ))}
       </ChipGroup>
+      <FieldError message={error} />
       {type === 'note' && noteCard}
       {type === 'compression' ? (
         <CompressionFields entryId={entryId} garments={garments} />

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import {
@@ -44,13 +45,14 @@ type Outcome = 'saved' | 'deleted';
 /** Asks before unsaved changes are discarded, and leaves the screen once `outcome` is set. */
 function ExitGuard({ outcome, onSaved }: { outcome: Outcome | null; onSaved?: () => void }): ReactNode {
   const closeScreen = useCloseScreen();
+  const isFocused = useIsFocused();
   useDiscardGuard(useFormState().isDirty && outcome === null);
 
   // Navigating from an effect lets the discard guard see the outcome first.
   const leaveScreen = useEffectEvent(() => (outcome === 'saved' && onSaved ? onSaved() : closeScreen()));
   useEffect(() => {
-    if (outcome) leaveScreen();
-  }, [outcome]);
+    if (outcome && isFocused) leaveScreen();
+  }, [outcome, isFocused]);
   return null;
 }
 

@@ -50,9 +50,10 @@ function Dialog({ request }: { request: ConfirmationRequest }): ReactNode {
 /** Shows the question that `useConfirm` asks. */
 export function ConfirmationDialog(): ReactNode {
   const request = useConfirmationStore((state) => state.pending);
+  const answerConfirmation = useConfirmationStore((state) => state.answerConfirmation);
   if (!request) return null;
   return (
-    <Portal>
+    <Portal onDismiss={() => answerConfirmation(false)}>
       <Dialog request={request} />
     </Portal>
   );

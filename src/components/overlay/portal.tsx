@@ -2,43 +2,56 @@ import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { defineStore } from '@/store/define-store';
 
-interface PortalState {
-  contentById: Record<string, ReactNode>;
-  setContent: (id: string, content: ReactNode) => void;
-  removeContent: (id: string) => void;
+interface PortalProps {
+  /** Asks the owner to unmount the portal. */
+  onDismiss: () => void;
+  children: ReactNode;
 }
 
-const usePortalStore = defineStore<PortalState>(() => (set) => ({
-  contentById: {},
-  setContent: (id, content) => set((state) => ({ contentById: { ...state.contentById, [id]: content } })),
-  removeContent: (id) => set(({ contentById: { [id]: removedContent, ...contentById } }) => ({ contentById })),
+interface PortalState {
+  portalsById: Record<string, PortalProps>;
+  setPortal: (id: string, portal: PortalProps) => void;
+  removePortal: (id: string) => void;
+  dismissPortals: () => void;
+}
+
+const usePortalStore = defineStore<PortalState>(() => (set, get) => ({
+  portalsById: {},
+  setPortal: (id, portal) => set((state) => ({ portalsById: { ...state.portalsById, [id]: portal } })),
+  removePortal: (id) => set(({ portalsById: { [id]: removedPortal, ...portalsById } }) => ({ portalsById })),
+  dismissPortals: () => Object.values(get().portalsById).forEach((portal) => portal.onDismiss()),
 }));
+
+/** Returns the function that closes every open sheet and dialog. */
+export function useDismissPortals(): () => void {
+  return usePortalStore((state) => state.dismissPortals);
+}
 
 /**
  * Renders `children` over every screen. React Native's Modal opens a separate native window, which
  * the lock screen and the app switcher protection would not cover. `children` lose the screen's
  * contexts, navigation included.
  */
-export function Portal({ children }: { children: ReactNode }): ReactNode {
+export function Portal(props: PortalProps): ReactNode {
   const id = useId();
-  const setContent = usePortalStore((state) => state.setContent);
-  const removeContent = usePortalStore((state) => state.removeContent);
-  useLayoutEffect(() => setContent(id, children), [id, children, setContent]);
-  useLayoutEffect(() => () => removeContent(id), [id, removeContent]);
+  const setPortal = usePortalStore((state) => state.setPortal);
+  const removePortal = usePortalStore((state) => state.removePortal);
+  useLayoutEffect(() => setPortal(id, props), [id, props, setPortal]);
+  useLayoutEffect(() => () => removePortal(id), [id, removePortal]);
   return null;
 }
 
 /** Hides everything under the topmost portal from screen readers. */
 export function PortalHost({ children }: { children: ReactNode }): ReactNode {
-  const portals = Object.entries(usePortalStore((state) => state.contentById));
+  const portals = Object.entries(usePortalStore((state) => state.portalsById));
   return (
     <>
       <View collapsable={false} aria-hidden={portals.length > 0} style={styles.screens}>
         {children}
       </View>
-      {portals.map(([id, content], index) => (
+      {portals.map(([id, portal], index) => (
         <View key={id} aria-hidden={index < portals.length - 1} style={StyleSheet.absoluteFill}>
-          {content}
+          {portal.children}
         </View>
       ))}
     </>

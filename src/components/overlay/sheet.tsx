@@ -66,7 +66,7 @@ function SheetLayer({ title, onDismiss, children }: SheetProps): ReactNode {
 /** A bottom sheet that is open while mounted. Keep the state of its text fields inside `children`. */
 export function Sheet(props: SheetProps): ReactNode {
   return (
-    <Portal>
+    <Portal onDismiss={props.onDismiss}>
       <SheetLayer {...props} />
     </Portal>
   );

@@ -9,7 +9,7 @@ import { getFlareRange, type Flare } from '@/data/flares/flare';
 import { describeTriggers } from '@/data/format/descriptions';
 import { useAction } from '@/store/actions';
 import { useConfirm } from '@/store/confirmation';
-import { useCloseFlare, useEaseFlare } from '@/store/flares';
+import { useEaseFlare } from '@/store/flares';
 import { useDateFormatter } from '@/store/formatting';
 import { useToday } from '@/store/now';
 import { PICKER_TIME } from '../form/date-time-rows';
@@ -47,20 +47,17 @@ export function ActiveFlareCard({ flare }: { flare: Flare }): ReactNode {
   const styles = useStyles();
   const formatter = useDateFormatter();
   const confirm = useConfirm();
-  const closeFlare = useCloseFlare(flare);
   const easing = useEaseFlare(flare);
   const dayNumber = countDays(getFlareRange(flare, useToday()));
 
   const restarting = useAction(async () => {
     const isConfirmed = await confirm({
       title: 'Close the current flare first?',
-      message: `The flare that started on ${formatter.formatLongDay(flare.startDate)} is still going. Closing it ends it today.`,
+      message: `The flare that started on ${formatter.formatLongDay(flare.startDate)} is still going. It will end today, once you save the new one.`,
       confirmLabel: 'Close it and start a new one',
       cancelLabel: 'Keep it going',
     });
-    if (!isConfirmed) return;
-    await closeFlare();
-    router.navigate('/flare');
+    if (isConfirmed) router.navigate({ pathname: '/flare', params: { replaces: flare.id } });
   });
 
   return (

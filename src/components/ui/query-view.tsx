@@ -37,9 +37,14 @@ interface QueryViewProps<Data> {
 
 /** Renders the loading state, the error state with a retry, or `children` with the query's data. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
-  if (query.isError) return <LoadErrorState onRetry={() => void query.refetch()} />;
   if (query.isPending) return <LoadingState />;
-  return children(query.data);
+  // After a failed reload the earlier data stays mounted, because it can hold typed text.
+  return (
+    <>
+      {query.isError && <LoadErrorState onRetry={() => void query.refetch()} />}
+      {query.data !== undefined && children(query.data)}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -36,6 +36,12 @@ export function toCareDraft(entry: CareEntry): CareDraft {
 
 /** Keeps only the fields of the draft's type. `saveCareEntry` validates the result. */
 export function toCareEntry(draft: CareDraft): CareEntry {
+  const questions = draft.questions.map((question) => question.trim()).filter(Boolean);
+  if (draft.type !== 'appointment' && questions.length > 0) {
+    throw new ValidationError({
+      type: 'Only an appointment keeps questions. Choose Appointment and remove them first.',
+    });
+  }
   const entry = { ...createCareEntry(draft.id, draft.type, joinDayAndTime(draft.date, draft.time)), note: draft.note };
   if (draft.type === 'compression') {
     const { garmentId, area, comfort } = draft;
@@ -47,6 +53,6 @@ export function toCareEntry(draft: CareDraft): CareEntry {
     ...entry,
     durationMin: parseTypedNumber(draft.durationMin),
     routineId: draft.type === 'movement' ? draft.routineId : null,
-    questions: draft.type === 'appointment' ? draft.questions.map((question) => question.trim()).filter(Boolean) : [],
+    questions,
   };
 }

@@ -46,3 +46,9 @@ test('a draft keeps only the fields of its type', () => {
 test('blank questions are dropped', () => {
   expect(toCareEntry(toCareDraft(buildAppointment({ questions: [' ', 'Why? '] }))).questions).toEqual(['Why?']);
 });
+
+test('a change of type does not drop questions', () => {
+  const draft = { ...toCareDraft(buildAppointment({ questions: ['Why?'] })), type: 'physio' };
+
+  expect(() => toCareEntry(draft)).toThrow('Only an appointment keeps questions');
+});

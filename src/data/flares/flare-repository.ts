@@ -67,3 +67,9 @@ export async function setFlareEndDate(sql: Sql, id: string, endDate: Day | null,
   const flare = await getFlare(sql, id);
   if (flare) await saveFlare(sql, { ...flare, endDate }, now);
 }
+
+/** Ends the flare `id` today, unless it has already ended. */
+export async function endActiveFlare(sql: Sql, id: string, now: Now): Promise<void> {
+  const flare = await getActiveFlare(sql);
+  if (flare?.id === id) await saveFlare(sql, { ...flare, endDate: getFlareRange(flare, now.today).end }, now);
+}

@@ -132,3 +132,11 @@ export function filterHistoryDay(historyDay: HistoryDay, filter: HistoryFilter):
     careEntries: includesKind(filter, 'care') ? historyDay.careEntries : [],
   };
 }
+
+export async function hasEntries(sql: Sql): Promise<boolean> {
+  const rows = await sql.getAllAsync(
+    'SELECT 1 FROM symptom_entries UNION ALL SELECT 1 FROM flares UNION ALL SELECT 1 FROM care_entries LIMIT 1',
+    [],
+  );
+  return rows.length > 0;
+}
