@@ -34,8 +34,8 @@ export function useHistoryDay(day: Day): UseQueryResult<HistoryDay> {
   return useDatabaseQuery(['historyDay', day, today], (sql) => getHistoryDay(sql, day, today));
 }
 
-export function useHasEntries(): boolean {
-  return useDatabaseQuery(['hasEntries'], hasEntries).data ?? false;
+export function useHasEntries(): UseQueryResult<boolean> {
+  return useDatabaseQuery(['hasEntries'], hasEntries);
 }
 
 export function useHistoryDays(request: HistoryPageRequest): UseInfiniteQueryResult<HistoryDay[]> {

@@ -1,6 +1,9 @@
-import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useState, type ReactNode } from 'react';
 import type { Services } from '@/api/services';
+
+// By default a loaded query waits for a timer, and so for the next frame, before it renders.
+notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
 const ServicesContext = createContext<Services | null>(null);
 

@@ -3,16 +3,14 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { FilterChips } from '@/components/history/filter-chips';
+import { HistoryEmptyState } from '@/components/history/history-empty-state';
 import { HistoryList } from '@/components/history/history-list';
 import { MonthCalendar } from '@/components/history/month-calendar';
 import { SelectedDay } from '@/components/history/selected-day';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { TabTitle } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { getMonthRange, isDayInRange, MAX_DAY } from '@/data/dates/days';
-import { useHasEntries } from '@/store/history';
 import { useHistoryViewStore } from '@/store/history-view';
 import { useToday } from '@/store/now';
 
@@ -20,7 +18,6 @@ export default function HistoryScreen(): ReactNode {
   const today = useToday();
   const { filter, setFilter, selection, setSelection } = useHistoryViewStore((state) => state);
   const { month = today, day } = selection;
-  const hasEntries = useHasEntries();
   const monthRange = getMonthRange(month);
   const isCurrentMonth = isDayInRange(today, monthRange);
 
@@ -58,23 +55,13 @@ export default function HistoryScreen(): ReactNode {
     </>
   );
 
-  const emptyState = !hasEntries ? (
-    <EmptyState title="Your entries will appear here." message="Start with today, or tap an earlier day to fill it in.">
-      <Button label="Add a check-in" onPress={() => router.navigate('/check-in')} />
-    </EmptyState>
-  ) : (
-    <EmptyState title="Nothing to show" message="There are no entries like this up to the end of this month.">
-      <Button label="Show everything" variant="tinted" onPress={showEverything} />
-    </EmptyState>
-  );
-
   return (
     <Screen isTab isScrollable={false}>
       <HistoryList
         // The current month's list begins with the appointments that are coming up.
         request={{ lastDay: isCurrentMonth ? MAX_DAY : monthRange.end, filter, searchText: '' }}
         header={header}
-        emptyState={emptyState}
+        emptyState={<HistoryEmptyState onShowEverything={showEverything} />}
         replacement={day && <SelectedDay day={day} filter={filter} onClear={() => setSelection({ month })} />}
       />
     </Screen>

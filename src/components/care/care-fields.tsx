@@ -13,6 +13,7 @@ import { FormTextField, NoteCard } from '../form/form-text-field';
 import { useField } from '../form/use-field';
 import { ListCard } from '../ui/card';
 import { Chip, ChipGroup } from '../ui/chip';
+import { Deferred } from '../ui/deferred';
 import { CARE_TYPE_ICONS } from '../ui/entry-icons';
 import { CompressionFields } from './compression-fields';
 import { QuestionsCard } from './questions-card';
@@ -71,7 +72,7 @@ export function CareFields({ entryId, garments }: { entryId: string; garments: G
         <SessionCard isAppointment={type === 'appointment'} />
       )}
       {type === 'appointment' && <QuestionsCard />}
-      {type !== 'note' && noteCard}
+      {type !== 'note' && <Deferred>{noteCard}</Deferred>}
     </>
   );
 }

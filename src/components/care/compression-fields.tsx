@@ -8,6 +8,7 @@ import { FieldError } from '../form/field-error';
 import { FormDateRow } from '../form/form-date-row';
 import { useField } from '../form/use-field';
 import { Card, ListCard } from '../ui/card';
+import { Deferred } from '../ui/deferred';
 import { ComfortPicker } from './comfort-picker';
 import { GarmentRow } from './garment-row';
 import { HoursStepper } from './hours-stepper';
@@ -43,7 +44,9 @@ export function CompressionFields({ entryId, garments }: { entryId: string; garm
         <FormDateRow name="date" label="Date" maximumDay={today} />
       </ListCard>
       <HoursCard entryId={entryId} />
-      <ComfortCard />
+      <Deferred>
+        <ComfortCard />
+      </Deferred>
     </>
   );
 }

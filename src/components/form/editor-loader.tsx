@@ -19,7 +19,7 @@ export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps
   const closeScreen = useCloseScreen();
   if (query.data) return children(query.data);
   return (
-    <Screen header={<Header leading="close" title={title} />}>
+    <Screen header={<Header leading="close" title={title} />} isScrollable={!query.isPending}>
       <QueryView query={query}>
         {() => (
           <EmptyState

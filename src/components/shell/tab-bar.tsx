@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Flower2 from 'lucide-react-native/icons/flower-2';
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { GRID_MAX_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
 import { Icon } from '../ui/icon';
@@ -18,8 +18,19 @@ const TABS = [
   { routeName: 'trends', label: 'Trends', icon: ChartLine },
 ];
 
+/** Routines is left out, so that launching the app never contacts the server. */
+const PRELOAD_DELAYS_MS = { history: 400, trends: 800 };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+
+  useEffect(() => {
+    const timeouts = Object.entries(PRELOAD_DELAYS_MS).map(([routeName, delayMs]) =>
+      setTimeout(() => navigation.preload(routeName), delayMs),
+    );
+    return () => timeouts.forEach(clearTimeout);
+  }, [navigation]);
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ routeName, label, icon }, index) => {

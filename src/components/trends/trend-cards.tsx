@@ -1,7 +1,8 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { MIN_TREND_CHECK_IN_COUNT } from '@/constants/trends';
 import type { Trends } from '@/data/trends/trends';
 import { Card } from '../ui/card';
+import { Deferred } from '../ui/deferred';
 import { AreasCard } from './areas-card';
 import { CareCard } from './care-card';
 import { CompressionCard } from './compression-card';
@@ -12,9 +13,6 @@ import { TriggersCard } from './triggers-card';
 
 /** Memoized, because the router renders the screen again each time its tab gains focus. */
 export const TrendCards = memo(function TrendCards({ trends }: { trends: Trends }): ReactNode {
-  // The cards below the chart render after it has been drawn.
-  const showsLowerCards = useDeferredValue(true, false);
-
   if (trends.checkInCount < MIN_TREND_CHECK_IN_COUNT) {
     return (
       <>
@@ -26,19 +24,17 @@ export const TrendCards = memo(function TrendCards({ trends }: { trends: Trends 
   return (
     <>
       <MetricCharts trends={trends} />
-      {showsLowerCards && (
-        <>
-          <ObservationCards observations={trends.observations} />
-          <TriggersCard trends={trends} />
-          <CompressionCard trends={trends} />
-          <AreasCard trends={trends} />
-          <Card
-            title="Bruising"
-            subtitle={`Logged on ${trends.bruisingDayCount} of ${trends.checkInCount} days with a check-in`}
-          />
-          <CareCard trends={trends} />
-        </>
-      )}
+      <Deferred>
+        <ObservationCards observations={trends.observations} />
+        <TriggersCard trends={trends} />
+        <CompressionCard trends={trends} />
+        <AreasCard trends={trends} />
+        <Card
+          title="Bruising"
+          subtitle={`Logged on ${trends.bruisingDayCount} of ${trends.checkInCount} days with a check-in`}
+        />
+        <CareCard trends={trends} />
+      </Deferred>
     </>
   );
 });
