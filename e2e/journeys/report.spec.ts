@@ -1,12 +1,16 @@
 import type { Page } from '@playwright/test';
 import { buildCheckIn, buildCompression, buildFlare, TODAY } from '../../dev/testing/records';
 import { getRangeEndingOn, listDays } from '../../src/data/dates/days';
-import { expect, launchApp, pressButton, test } from '../support/fixtures';
+import { expect, launchApp, pickDay, pressButton, test } from '../support/fixtures';
 import { BLOCKED_CLOCK_SCRIPT, exportPdf } from '../support/report';
 
 const PLUS = { Subscription: 'active' };
 
 test.use({ expectedConsoleError: BLOCKED_CLOCK_SCRIPT });
+
+function isBlankPage(pageText: string) {
+  return pageText.replace(/Page \d+ of \d+/, '').trim() === '';
+}
 
 async function setSection(page: Page, label: string, isOn: boolean) {
   await page.getByRole('switch', { name: new RegExp(`^${label}`) }).setChecked(isOn);
@@ -42,31 +46,51 @@ test('acceptance 8: the PDF holds only the chosen sections and dates within the 
   expect(printedDays.filter((day) => day < '2026-12-14' || day > '2027-01-12')).toEqual([]);
 });
 
-test.describe('in the United States', () => {
-  test.use({ locale: 'en-US' });
+for (const [locale, paper] of [
+  ['en-US', 'letter'],
+  ['en-GB', 'A4'],
+]) {
+  test.describe(`with the locale ${locale}`, () => {
+    test.use({ locale });
 
-  test('a year with a note on each day prints on Letter without a blank page or a split row', async ({ page }) => {
-    const symptomEntries = listDays(getRangeEndingOn(TODAY, 365)).map((date, index) =>
-      buildCheckIn({
-        date,
-        note: `start-${index}: pain <3 & "ok" </td>\n${'more words '.repeat(index % 40)}end-${index}.`,
-      }),
-    );
-    await launchApp(page, { records: { symptomEntries }, path: '/report', options: PLUS });
-    await setSection(page, 'Notes', true);
-    await setSection(page, 'Care record', true);
-    await page.getByRole('radio', { name: '12 months' }).click();
-    await pressButton(page, 'Preview');
+    test(`one day prints on ${paper} without a blank page`, async ({ page }) => {
+      await launchApp(page, {
+        records: { symptomEntries: [buildCheckIn({ pain: 0 })] },
+        path: '/report',
+        options: PLUS,
+      });
+      await pickDay(page, 'From', TODAY);
+      await pressButton(page, 'Preview');
 
-    const { text, pageTexts, info } = await exportPdf(page, 'year-of-notes');
+      const { pageTexts, info } = await exportPdf(page, `one-day-${paper}`);
 
-    expect(info).toContain('(letter)');
-    expect(text.match(/pain <3 & "ok" <\/td>/g)).toHaveLength(365);
-    const firstNotesPage = pageTexts.findIndex((pageText) => pageText.includes('start-0:'));
-    for (const pageText of pageTexts.slice(firstNotesPage)) {
-      expect(pageText).toMatch(/Date\s+Note/);
-      expect(pageText.match(/(?<=start-)\d+/g)).toEqual(pageText.match(/(?<=end-\s*)\d+/g));
-    }
-    expect(pageTexts.filter((pageText) => pageText.replace(/Page \d+ of \d+/, '').trim() === '')).toEqual([]);
+      expect(info).toContain(`(${paper})`);
+      expect(pageTexts.filter(isBlankPage)).toEqual([]);
+    });
+
+    test(`a year with a note on each day prints on ${paper} without a blank page or a split row`, async ({ page }) => {
+      const symptomEntries = listDays(getRangeEndingOn(TODAY, 365)).map((date, index) =>
+        buildCheckIn({
+          date,
+          note: `start-${index}: pain <3 & "ok" </td>\n${'more words '.repeat(index % 40)}end-${index}.`,
+        }),
+      );
+      await launchApp(page, { records: { symptomEntries }, path: '/report', options: PLUS });
+      await setSection(page, 'Notes', true);
+      await setSection(page, 'Care record', true);
+      await page.getByRole('radio', { name: '12 months' }).click();
+      await pressButton(page, 'Preview');
+
+      const { text, pageTexts, info } = await exportPdf(page, `year-of-notes-${paper}`);
+
+      expect(info).toContain(`(${paper})`);
+      expect(text.match(/pain <3 & "ok" <\/td>/g)).toHaveLength(365);
+      const firstNotesPage = pageTexts.findIndex((pageText) => pageText.includes('start-0:'));
+      for (const pageText of pageTexts.slice(firstNotesPage)) {
+        expect(pageText).toMatch(/Date\s+Note/);
+        expect(pageText.match(/(?<=start-)\d+/g)).toEqual(pageText.match(/(?<=end-\s*)\d+/g));
+      }
+      expect(pageTexts.filter(isBlankPage)).toEqual([]);
+    });
   });
-});
+}

@@ -9,7 +9,7 @@ import { getTime, joinDayAndTime, readClock, type Now } from '@/data/dates/local
 import { daySchema } from '@/data/field-schemas';
 import type { Garment } from '@/data/garments/garment';
 import { listGarmentsInUse } from '@/data/garments/garment-repository';
-import { useToday } from './now';
+import { useCurrentHour } from './now';
 import { useDatabaseQuery, useDatabaseSnapshot } from './queries';
 import { useServices } from './services';
 import { useWrite } from './writes';
@@ -61,6 +61,6 @@ export function useLoggedCompressionHours(day: Day, excludedId: string): number 
 }
 
 export function useNextAppointment(): UseQueryResult<CareEntry | null> {
-  const today = useToday();
-  return useDatabaseQuery(['nextAppointment', today], (sql) => getNextAppointment(sql, today));
+  const hour = useCurrentHour();
+  return useDatabaseQuery(['nextAppointment', hour], (sql) => getNextAppointment(sql, hour));
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import type { Day } from '@/data/dates/days';
-import { readClock, type Now } from '@/data/dates/local-time';
+import { readClock, type LocalDateTime, type Now } from '@/data/dates/local-time';
 import { useOnForeground } from './app-lifecycle';
 import { defineStore } from './define-store';
 
@@ -23,6 +23,11 @@ export function useNow(): Now {
 
 export function useToday(): Day {
   return useNowStore((state) => state.now.today);
+}
+
+/** The start of the current hour, for a query that depends on the time of day. */
+export function useCurrentHour(): LocalDateTime {
+  return useNowStore((state) => `${state.now.localDateTime.slice(0, -2)}00`);
 }
 
 /** Reads the clock at the start of each minute, which includes midnight, and on return to the foreground. */

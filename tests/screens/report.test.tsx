@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createFakeServices } from '@dev/testing/fake-services';
 import { launchApp } from '@dev/testing/launch-app';
 import { buildAppointment, buildCheckIn, buildCompression, buildFlare } from '@dev/testing/records';
@@ -214,6 +214,16 @@ describe('preview and export', () => {
 
     expect(screen.getByText(/^The PDF wasn’t exported/)).toBeOnTheScreen();
     expect(shareSheet.sharedUris).toEqual([]);
+  });
+
+  test('a print that hangs says so after a minute', async () => {
+    const { printer } = await openPreview();
+    jest.spyOn(printer, 'printToPdf').mockReturnValue(new Promise(() => undefined));
+
+    await pressButton('Export to PDF');
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(screen.getByText(/^The PDF wasn’t exported/)).toBeOnTheScreen();
   });
 
   test('a share sheet that fails says so', async () => {

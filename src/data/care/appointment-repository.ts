@@ -1,19 +1,25 @@
 import type { Sql } from '../database/database';
 import { selectFirstRecord, selectRecords } from '../database/table';
 import type { Day } from '../dates/days';
-import type { Now } from '../dates/local-time';
+import { getDay, type LocalDateTime, type Now } from '../dates/local-time';
 import type { CareEntry } from './care-entry';
 import { careEntryTable, saveCareEntry } from './care-repository';
 
 // An appointment is upcoming for the whole of its day: `YYYY-MM-DDTHH:mm` sorts after `YYYY-MM-DD`.
-const UPCOMING_CLAUSES = "WHERE type = 'appointment' AND date >= ? ORDER BY date";
+const UPCOMING_CONDITION = "WHERE type = 'appointment' AND date >= ?";
 
 export function listUpcomingAppointments(sql: Sql, today: Day): Promise<CareEntry[]> {
-  return selectRecords(sql, careEntryTable, UPCOMING_CLAUSES, [today]);
+  return selectRecords(sql, careEntryTable, `${UPCOMING_CONDITION} ORDER BY date`, [today]);
 }
 
-export function getNextAppointment(sql: Sql, today: Day): Promise<CareEntry | null> {
-  return selectFirstRecord(sql, careEntryTable, UPCOMING_CLAUSES, [today]);
+/** A later appointment takes over from one that began more than two hours before `now`. */
+export function getNextAppointment(sql: Sql, now: LocalDateTime): Promise<CareEntry | null> {
+  return selectFirstRecord(
+    sql,
+    careEntryTable,
+    `${UPCOMING_CONDITION} ORDER BY datetime(date, '+2 hours') < datetime(?), date`,
+    [getDay(now), now],
+  );
 }
 
 /** Returns the latest appointment before `today`. */
@@ -23,7 +29,7 @@ export function getLastAppointment(sql: Sql, today: Day): Promise<CareEntry | nu
 
 /** Appends `question` to the next appointment, once. Returns that appointment, or `null` if there is none. */
 export async function addQuestionToNextAppointment(sql: Sql, question: string, now: Now): Promise<CareEntry | null> {
-  const appointment = await getNextAppointment(sql, now.today);
+  const appointment = await getNextAppointment(sql, now.localDateTime);
   if (!appointment || appointment.questions.includes(question)) return appointment;
   return saveCareEntry(sql, { ...appointment, questions: [...appointment.questions, question] }, now);
 }

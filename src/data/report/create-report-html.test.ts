@@ -109,6 +109,12 @@ test('notes are in date order, and that of an earlier flare has no date', async 
   ]);
 });
 
+test('the note of an earlier flare is left out with the flare list', async () => {
+  const flares = [buildFlare({ startDate: '2026-12-30', endDate: '2027-01-02', note: 'Earlier' })];
+
+  expect(await renderReport({ flares }, { sections: ['notes'] })).toContain('No notes in this period.');
+});
+
 test('a suspected status is printed as self-reported', async () => {
   expect(await renderReport({}, { settings: { status: 'suspected' } })).toContain(
     'Lipedema: suspected (self-reported)',

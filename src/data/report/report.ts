@@ -6,6 +6,7 @@ import { listCareEntries } from '../care/care-repository';
 import { listCheckIns } from '../check-ins/check-in-repository';
 import type { Sql } from '../database/database';
 import type { Day, DayRange } from '../dates/days';
+import { getDay, type LocalDateTime } from '../dates/local-time';
 import { listFlares } from '../flares/flare-repository';
 import { computeTrends, type Trends } from '../trends/trends';
 
@@ -63,12 +64,13 @@ function listQuestions(careEntries: readonly CareEntry[], nextAppointment: CareE
 }
 
 /** Reads no check-in before `range`, so the moving averages use only days inside it. */
-export async function loadReport(sql: Sql, range: DayRange, today: Day): Promise<Report> {
+export async function loadReport(sql: Sql, range: DayRange, now: LocalDateTime): Promise<Report> {
+  const today = getDay(now);
   const [checkIns, flares, careEntries, nextAppointment] = await Promise.all([
     listCheckIns(sql, range),
     listFlares(sql, range, today),
     listCareEntries(sql, range),
-    getNextAppointment(sql, today),
+    getNextAppointment(sql, now),
   ]);
   const trends = computeTrends({ checkIns, flares, careEntries }, range, today);
   return { trends, notes: listNotes(trends), questions: listQuestions(careEntries, nextAppointment) };

@@ -4,7 +4,8 @@ import { sumCompressionHours } from '../care/care-repository';
 import { getCheckIn } from '../check-ins/check-in-repository';
 import { copyCheckIn, type SymptomEntry } from '../check-ins/symptom-entry';
 import type { Sql } from '../database/database';
-import { addDays, getRangeEndingOn, type Day } from '../dates/days';
+import { addDays, getRangeEndingOn } from '../dates/days';
+import { getDay, type LocalDateTime } from '../dates/local-time';
 import type { Flare } from '../flares/flare';
 import { getActiveFlare } from '../flares/flare-repository';
 import type { Garment } from '../garments/garment';
@@ -26,7 +27,8 @@ export interface TodayData {
   nextAppointment: CareEntry | null;
 }
 
-export async function loadToday(sql: Sql, today: Day): Promise<TodayData> {
+export async function loadToday(sql: Sql, now: LocalDateTime): Promise<TodayData> {
+  const today = getDay(now);
   const yesterdayCheckIn = await getCheckIn(sql, addDays(today, -1));
   return {
     week: await listDayMarks(sql, getRangeEndingOn(today, WEEK_STRIP_DAY_COUNT), today),
@@ -36,6 +38,6 @@ export async function loadToday(sql: Sql, today: Day): Promise<TodayData> {
     garments: await listGarmentsInUse(sql, today),
     wearTimer: await getWearTimer(sql),
     compressionHours: await sumCompressionHours(sql, today),
-    nextAppointment: await getNextAppointment(sql, today),
+    nextAppointment: await getNextAppointment(sql, now),
   };
 }

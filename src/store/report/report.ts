@@ -2,18 +2,22 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReportSection } from '@/constants/vocabulary';
 import { getLastAppointment } from '@/data/care/appointment-repository';
 import type { DayRange } from '@/data/dates/days';
-import { getDay } from '@/data/dates/local-time';
+import { getDay, getTime } from '@/data/dates/local-time';
 import { createReportHtml } from '@/data/report/create-report-html';
 import { loadReport } from '@/data/report/report';
 import { getLastReportConfig, saveReportConfig } from '@/data/report/report-config-repository';
 import { getPaper, getReportFileName, type ReportHistory, type ReportOptions } from '@/data/report/report-options';
 import { describeSectionCounts } from '@/data/report/section-counts';
 import { useAction, type Action } from '../actions';
-import { useToday } from '../now';
+import { useCurrentHour, useToday } from '../now';
 import { useDatabaseQuery, useDatabaseSnapshot } from '../queries';
 import { useServices } from '../services';
 import { useRunWithSystemUi } from '../system-ui';
+import { rejectAfterTimeout } from '../timeout';
 import { useWrite } from '../writes';
+
+/** expo-print has no timeout of its own. */
+const PRINT_TIMEOUT_MS = 60_000;
 
 export interface ReportDocument {
   range: DayRange;
@@ -31,10 +35,10 @@ export function useReportHistory(): UseQueryResult<ReportHistory> {
 
 /** `range` is `null` while the chosen dates are invalid. */
 export function useSectionCounts(range: DayRange | null): UseQueryResult<Record<ReportSection, string> | null> {
-  const today = useToday();
+  const hour = useCurrentHour();
   return useDatabaseQuery(
-    ['report-section-counts', range, today],
-    async (sql) => range && describeSectionCounts(await loadReport(sql, range, today)),
+    ['report-section-counts', range, hour],
+    async (sql) => range && describeSectionCounts(await loadReport(sql, range, hour)),
   );
 }
 
@@ -52,11 +56,16 @@ export function useSaveReportOptions(onSaved: () => void): Action<[options: Repo
 /** The document for the options that were saved last, or `null` if there are none. */
 export function useReportDocument(): UseQueryResult<ReportDocument | null> {
   const { locale, printer } = useServices();
-  const today = useToday();
-  return useDatabaseQuery(['report-document', today], async (sql) => {
+  const hour = useCurrentHour();
+  return useDatabaseQuery(['report-document', hour], async (sql) => {
     const config = await getLastReportConfig(sql);
     if (!config) return null;
-    const html = await createReportHtml(sql, config, { today, locale, hasPrinterMargins: printer.appliesMargins });
+    const html = await createReportHtml(sql, config, {
+      today: getDay(hour),
+      time: getTime(hour),
+      locale,
+      hasPrinterMargins: printer.appliesMargins,
+    });
     return { range: { start: config.start, end: config.end }, html };
   });
 }
@@ -66,7 +75,10 @@ export function useExportReport(): Action<[document: ReportDocument]> {
   const runWithSystemUi = useRunWithSystemUi();
   return useAction(async ({ range, html }) => {
     const paper = getPaper(locale.regionCode);
-    const uri = await printer.printToPdf({ html, paper, fileName: getReportFileName(range) });
+    const uri = await rejectAfterTimeout(
+      printer.printToPdf({ html, paper, fileName: getReportFileName(range) }),
+      PRINT_TIMEOUT_MS,
+    );
     await runWithSystemUi(() => shareSheet.shareFile(uri, 'pdf'));
   }, 'The PDF wasn’t exported. Check that your phone has free space, then try again.');
 }

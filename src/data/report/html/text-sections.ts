@@ -20,19 +20,21 @@ export function renderQuestions({ questions: { upcoming, earlier } }: ReportView
 }
 
 export function renderNotes(view: ReportView): Markup {
-  if (view.notes.length === 0) return renderEmptySection(NOTES_TITLE, 'notes');
+  // A note from before the range can only be a flare's, so it would reveal one.
+  const notes = view.notes.filter(({ day }) => day !== null || view.sections.has('flares'));
+  if (notes.length === 0) return renderEmptySection(NOTES_TITLE, 'notes');
   const getSourceLabel = ({ source }: ReportNote): string | null =>
     view.sections.has(source.section) ? source.label : null;
   return renderSection(
     NOTES_TITLE,
-    renderTable(view.notes, [
+    renderTable(notes, [
       {
         heading: 'Date',
         kind: 'key',
         renderCell: ({ day }) => (day === null ? 'Before this period' : formatReportDay(view, day)),
       },
       { heading: 'Note', kind: 'text', renderCell: (note) => note.text },
-      view.notes.some(getSourceLabel) && { heading: 'From', kind: 'source', renderCell: getSourceLabel },
+      notes.some(getSourceLabel) && { heading: 'From', kind: 'source', renderCell: getSourceLabel },
     ]),
   );
 }
