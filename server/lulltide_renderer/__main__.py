@@ -24,7 +24,9 @@ def main() -> None:
     if shutil.which("ffmpeg") is None:
         parser.error("ffmpeg was not found on PATH")
 
-    routines = [routines_by_id[key] for key in arguments.routine_ids or routines_by_id]
+    routines = [
+        routines_by_id[routine_id] for routine_id in arguments.routine_ids or routines_by_id
+    ]
     print(f"Rendering {', '.join(routine.id for routine in routines)}", flush=True)
     render_routines(routines, arguments.output_directory)
     for routine in routines:

@@ -28,7 +28,8 @@ INSET_RADIUS = 25.5
 @cache
 def get_track_dots(animation: Animation) -> list[Point]:
     assert animation.build_guide is not None
-    poses = (animation.build_pose(i / TRACK_SAMPLE_COUNT) for i in range(TRACK_SAMPLE_COUNT + 1))
+    progresses = (index / TRACK_SAMPLE_COUNT for index in range(TRACK_SAMPLE_COUNT + 1))
+    poses = (animation.build_pose(progress) for progress in progresses)
     markers = (animation.build_guide(pose).marker for pose in poses)
     return space_track_dots([marker for marker in markers if marker is not None])
 
@@ -77,7 +78,7 @@ def render_frame(
         context.scale(-1, 1)
     scene = animation.scene
     context.translate(scene.origin_pixel.real, scene.origin_pixel.imag)
-    context.scale(scene.pixels_per_centimetre, -scene.pixels_per_centimetre)
+    context.scale(scene.pixels_per_centimeter, -scene.pixels_per_centimeter)
     draw_layers(context, animation, progress)
     if animation.inset:
         draw_inset(context, animation, animation.inset, progress)

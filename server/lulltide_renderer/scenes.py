@@ -11,7 +11,7 @@ from lulltide_renderer.geometry import Point
 @dataclass(frozen=True)
 class Scene:
     position: Literal["seated", "standing", "supine", "elevated"]
-    pixels_per_centimetre: float
+    pixels_per_centimeter: float
     origin_pixel: Point  # The world origin, measured from the top left corner of the frame.
     chair_origin: Point | None = None  # None selects the bed.
 

@@ -38,7 +38,8 @@ def create_maintenance_engine(database_url: URL) -> Engine:
 def create_database_if_missing(database_url: URL) -> None:
     with create_maintenance_engine(database_url).connect() as connection:
         name = str(database_url.database)
-        if connection.scalar(text("SELECT 1 FROM pg_database WHERE datname = :n"), {"n": name}):
+        existence_query = text("SELECT 1 FROM pg_database WHERE datname = :name")
+        if connection.scalar(existence_query, {"name": name}):
             return
         quoted_name = connection.dialect.identifier_preparer.quote(name)
         connection.exec_driver_sql(f"CREATE DATABASE {quoted_name}")

@@ -11,7 +11,7 @@ from lulltide_server.schemas import Health, Routine
 
 CATALOG_MAX_AGE_SECONDS = 5 * 60
 MEDIA_MAX_AGE_SECONDS = 365 * 24 * 60 * 60
-ROUTINE_LIST = TypeAdapter(list[Routine])
+ROUTINE_LIST_ADAPTER = TypeAdapter(list[Routine])
 
 blueprint = APIBlueprint("routines", __name__)
 
@@ -26,7 +26,7 @@ def list_routines() -> Response:
     Answers 304 when `If-None-Match` matches the ETag.
     """
     media_base_url = current_app.config["MEDIA_BASE_URL"] or f"{request.root_url}media"
-    body = ROUTINE_LIST.dump_json(catalog.list_routines(media_base_url), by_alias=True)
+    body = ROUTINE_LIST_ADAPTER.dump_json(catalog.list_routines(media_base_url), by_alias=True)
     response = Response(body, mimetype="application/json")
     response.cache_control.public = True
     response.cache_control.max_age = CATALOG_MAX_AGE_SECONDS

@@ -34,11 +34,11 @@ def build_knee_bend(progress: float) -> Pose:
 
 
 def build_ankle_pump(progress: float) -> Pose:
-    turn = interpolate_value(-12, 38, progress)
+    foot_rotation = interpolate_value(-12, 38, progress)
     return replace(
         REST_POSE,
-        near_leg=replace(NEAR_LEG, foot_angle=NEAR_LEG.foot_angle + turn),
-        far_leg=replace(FAR_LEG, foot_angle=FAR_LEG.foot_angle + turn),
+        near_leg=replace(NEAR_LEG, foot_angle=NEAR_LEG.foot_angle + foot_rotation),
+        far_leg=replace(FAR_LEG, foot_angle=FAR_LEG.foot_angle + foot_rotation),
     )
 
 

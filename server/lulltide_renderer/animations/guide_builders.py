@@ -1,4 +1,4 @@
-"""Halo and marker placement. Markers sit a few centimetres clear of the moving body part."""
+"""Halo and marker placement. Markers sit a few centimeters clear of the moving body part."""
 
 from lulltide_renderer.figure.pose import (
     HEAD_PIVOT,

@@ -64,7 +64,7 @@ def build_back_lengthen(progress: float) -> Pose:
 
 
 def build_arm_raise(progress: float) -> Pose:
-    rest = build_pose(replace(TRUNK, breath=0.5 * progress))
+    rest_pose = build_pose(replace(TRUNK, breath=0.5 * progress))
 
     def raise_arm(arm: Arm, end_angle: float) -> Arm:
         return Arm(
@@ -73,7 +73,8 @@ def build_arm_raise(progress: float) -> Pose:
             hand_angle=interpolate_value(arm.hand_angle, end_angle - 4, progress),
         )
 
-    return replace(rest, near_arm=raise_arm(rest.near_arm, -2), far_arm=raise_arm(rest.far_arm, 2))
+    near_arm, far_arm = raise_arm(rest_pose.near_arm, -2), raise_arm(rest_pose.far_arm, 2)
+    return replace(rest_pose, near_arm=near_arm, far_arm=far_arm)
 
 
 def build_knee_lift(progress: float) -> Pose:

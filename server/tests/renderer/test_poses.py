@@ -21,7 +21,7 @@ MOVING_IDS = [movement.id for movement in MOVEMENTS if movement.tempo]
 UNILATERAL_IDS = [movement.id for movement in MOVEMENTS if movement.unilateral]
 STANDING_IDS = [movement.id for movement in MOVEMENTS if movement.position == "standing"]
 SAMPLE_COUNT = 40
-CONTACT_TOLERANCE = 1  # Centimetres.
+CONTACT_TOLERANCE = 1  # Centimeters.
 
 
 def sample_poses(movement_id):
@@ -55,7 +55,7 @@ def get_body_points(pose):
     ]
 
 
-def get_largest_movement(first_pose, second_pose):
+def get_max_point_distance(first_pose, second_pose):
     point_pairs = zip(get_body_points(first_pose), get_body_points(second_pose), strict=True)
     return max(abs(second - first) for first, second in point_pairs)
 
@@ -68,7 +68,9 @@ def test_animations_match_the_movements_and_positions_of_the_content_file():
 
 @pytest.mark.parametrize("movement_id", MOVING_IDS)
 def test_drawn_arm_bones_keep_their_length(movement_id):
-    limbs = [build_arm_limb(p.trunk.shoulder, p.near_arm) for p in sample_poses(movement_id)]
+    limbs = [
+        build_arm_limb(pose.trunk.shoulder, pose.near_arm) for pose in sample_poses(movement_id)
+    ]
 
     upper_lengths = [abs(limb.locate_point(15) - limb.locate_point(0)) for limb in limbs]
     lower_lengths = [abs(limb.locate_point(ARM_LENGTH) - limb.locate_point(35)) for limb in limbs]
@@ -87,7 +89,9 @@ def test_knees_are_never_locked_or_hyperextended(movement_id):
 def test_feet_stay_above_the_floor_or_mattress(movement_id):
     poses = sample_poses(movement_id)
 
-    heights = [get_sole_height(p, leg) for p in poses for leg in (p.near_leg, p.far_leg)]
+    heights = [
+        get_sole_height(pose, leg) for pose in poses for leg in (pose.near_leg, pose.far_leg)
+    ]
 
     assert min(heights) > get_surface_height(movement_id) - CONTACT_TOLERANCE
 
@@ -127,16 +131,16 @@ def test_hand_stays_on_the_chair_while_standing(movement_id):
 
 
 @pytest.mark.parametrize("movement_id", MOVING_IDS)
-def test_body_moves_at_least_three_centimetres(movement_id):
+def test_body_moves_at_least_three_centimeters(movement_id):
     poses = sample_poses(movement_id)
 
-    assert get_largest_movement(poses[0], poses[-1]) >= 3
+    assert get_max_point_distance(poses[0], poses[-1]) >= 3
 
 
 @pytest.mark.parametrize("movement_id", MOVING_IDS)
 def test_motion_is_continuous(movement_id):
     poses = sample_poses(movement_id)
 
-    largest_step = max(get_largest_movement(*pair) for pair in pairwise(poses))
+    max_step_distance = max(get_max_point_distance(*pair) for pair in pairwise(poses))
 
-    assert largest_step < get_largest_movement(poses[0], poses[-1]) / 10
+    assert max_step_distance < get_max_point_distance(poses[0], poses[-1]) / 10
