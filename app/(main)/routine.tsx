@@ -8,16 +8,15 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { buildLibrary } from '@/data/routines/library';
 import { useRemoteCatalog } from '@/store/routines/catalog';
-import { useStoredRoutines } from '@/store/routines/library';
+import { listLibraryItems, useStoredRoutines } from '@/store/routines/library';
 
 export default function RoutineScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const catalog = useRemoteCatalog();
   const storedQuery = useStoredRoutines();
   const stored = storedQuery.data;
-  const items = stored ? buildLibrary(catalog.routines ?? stored.cachedRoutines, stored.downloads) : [];
+  const items = stored ? listLibraryItems(catalog, stored) : [];
   const item = items.find(({ routine }) => routine.id === id);
 
   if (item) {

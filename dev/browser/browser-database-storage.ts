@@ -1,7 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { DatabaseStorage } from '@/api/device/database-storage';
 import type { Sql } from '@/data/database/database';
-import { createOption, type Option } from '../stand-ins/option';
+import { createOption, describeFault, type Option } from '../stand-ins/option';
 
 const FILE_NAME_KEY = 'databaseFileName';
 const DEFAULT_FILE_NAME = 'lulltide.db';
@@ -20,7 +20,7 @@ function getFileNames(): { current: string; archived: string } {
 /** The browser build of expo-sqlite, with faults that the developer menu can turn on. */
 export function createBrowserDatabaseStorage(): BrowserDatabaseStorage {
   const state = createOption('Database', ['working', 'full', 'unreadable']);
-  const rejectWithState = (): Promise<never> => Promise.reject(new Error(`Option Database is ${state.get()}`));
+  const rejectWithFault = (): Promise<never> => Promise.reject(new Error(describeFault(state)));
   let currentConnection: SQLiteDatabase | null = null;
 
   return {
@@ -34,9 +34,9 @@ export function createBrowserDatabaseStorage(): BrowserDatabaseStorage {
       return {
         execAsync: (source) => connection.execAsync(source),
         runAsync: (source, parameters) =>
-          state.get() === 'working' ? connection.runAsync(source, parameters) : rejectWithState(),
+          state.get() === 'working' ? connection.runAsync(source, parameters) : rejectWithFault(),
         getAllAsync: (source, parameters) =>
-          state.get() === 'unreadable' ? rejectWithState() : connection.getAllAsync(source, parameters),
+          state.get() === 'unreadable' ? rejectWithFault() : connection.getAllAsync(source, parameters),
       };
     },
     async replaceDatabase(populate) {

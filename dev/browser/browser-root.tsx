@@ -9,7 +9,7 @@ import { DeveloperMenu } from './developer-menu';
 const MIN_WIDE_WINDOW_WIDTH = 740;
 
 const FILL_STYLE: CSSProperties = { display: 'flex', flex: 1, minWidth: 0 };
-const DESK_STYLE: CSSProperties = {
+const BACKDROP_STYLE: CSSProperties = {
   ...FILL_STYLE,
   alignItems: 'center',
   justifyContent: 'center',
@@ -48,11 +48,11 @@ const services = createBrowserServices();
 listOptions(services).forEach(persistOption);
 Object.assign(window, { automation: createAutomation(services) });
 
-/** A wide window holds the app to phone width, with the developer menu beside it. */
+/** A wide window limits the app to the width of a phone, with the developer menu beside it. */
 export function BrowserRoot(): ReactNode {
   const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
   return (
-    <div style={isWide ? DESK_STYLE : FILL_STYLE}>
+    <div style={isWide ? BACKDROP_STYLE : FILL_STYLE}>
       <div style={isWide ? PHONE_STYLE : FILL_STYLE}>
         <DevelopmentApp services={services} />
       </div>

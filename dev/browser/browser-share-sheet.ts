@@ -1,5 +1,5 @@
 import type { ShareSheet } from '@/api/device/share-sheet';
-import { createOption, type Option } from '../stand-ins/option';
+import { createOption, describeFault, type Option } from '../stand-ins/option';
 
 const state = createOption('Share sheet', ['working', 'fails']);
 
@@ -7,7 +7,7 @@ const state = createOption('Share sheet', ['working', 'fails']);
 export const browserShareSheet: ShareSheet & { options: { state: Option } } = {
   options: { state },
   async shareFile(uri) {
-    if (state.get() === 'fails') throw new Error('Option Share sheet is fails');
+    if (state.get() === 'fails') throw new Error(describeFault(state));
     const [href = '', download = ''] = uri.split('#');
     Object.assign(document.createElement('a'), { href, download }).click();
   },

@@ -1,10 +1,10 @@
 /** Starts the catalog server and Metro. One Ctrl-C stops both. */
 import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
+import { FLASK_ARGUMENTS } from './flask-arguments';
 
 const METRO_PORT = process.env.METRO_PORT ?? '8081';
 const SERVER_PORT = String(Number(METRO_PORT) + 1);
-const FLASK_ARGUMENTS = ['-C', 'server', 'run', 'flask', '--app', 'lulltide_server'];
 
 /** Returns the reason that the server cannot start, or `null` once its database is ready. */
 function prepareServer(): string | null {

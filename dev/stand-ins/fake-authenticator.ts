@@ -1,5 +1,5 @@
 import type { Authenticator } from '@/api/device/authenticator';
-import { createOption, type Option } from './option';
+import { createOption, describeFault, type Option } from './option';
 
 export interface FakeAuthenticator extends Authenticator {
   options: { outcome: Option<'succeeds' | 'cancelled' | 'no passcode' | 'throws' | 'pending'> };
@@ -28,7 +28,7 @@ export function createFakeAuthenticator(): FakeAuthenticator {
       if (outcome.get() === 'no passcode') return 'unavailable';
       promptMessages.push(promptMessage);
       if (outcome.get() === 'pending') await waitForOptionChange();
-      if (outcome.get() === 'throws') throw new Error('Option Authentication is throws');
+      if (outcome.get() === 'throws') throw new Error(describeFault(outcome));
       return outcome.get() === 'succeeds' ? 'success' : 'failure';
     },
   };

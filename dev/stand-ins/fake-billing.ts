@@ -1,8 +1,8 @@
 import type { Billing, Plan } from '@/api/device/billing';
 import type { Clock } from '@/data/dates/local-time';
 import type { Entitlement } from '@/data/subscription/entitlement';
-import { delay } from './delay';
-import { createOption, type Option } from './option';
+import { waitForDelay } from './delay';
+import { createOption, describeFault, type Option } from './option';
 
 const SLOW_RESPONSE_MS = 4000;
 
@@ -25,9 +25,9 @@ export function createFakeBilling(clock: Clock): FakeBilling {
   const store = createOption('Store', ['working', 'slow', 'hangs', 'unreachable', 'cancels', 'declines', 'defers']);
 
   async function connectToStore(): Promise<void> {
-    if (store.get() === 'slow') await delay(SLOW_RESPONSE_MS);
-    if (store.get() === 'hangs') await new Promise(() => undefined);
-    if (store.get() === 'unreachable') throw new Error('Option Store is unreachable');
+    if (store.get() === 'slow') await waitForDelay(SLOW_RESPONSE_MS);
+    if (store.get() === 'hangs') await waitForDelay(Infinity);
+    if (store.get() === 'unreachable') throw new Error(describeFault(store));
   }
 
   function readEntitlement(): Entitlement {
@@ -43,7 +43,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     async purchasePlan() {
       await connectToStore();
       if (store.get() === 'cancels') return 'cancelled';
-      if (store.get() === 'declines') throw new Error('Option Store is declines');
+      if (store.get() === 'declines') throw new Error(describeFault(store));
       if (store.get() !== 'defers') subscription.set('active');
       return readEntitlement();
     },

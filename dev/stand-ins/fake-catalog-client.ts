@@ -1,7 +1,7 @@
 import { createCatalogClient, type CatalogClient, type SendRequest } from '@/api/catalog/catalog-client';
-import { delayUnlessAborted } from './abortable-delay';
+import { waitForDelay } from './delay';
 import type { FakeNetwork } from './fake-network';
-import { createOption, type Option } from './option';
+import { createOption, describeFault, type Option } from './option';
 
 const SLOW_RESPONSE_MS = 4000;
 
@@ -20,13 +20,13 @@ export function createFakeCatalogClient(
   async function sendFaultyRequest(request: Request): Promise<Response> {
     network.assertOnline();
     const state = server.get();
-    if (state === 'unreachable') throw new TypeError('Option Catalog is unreachable');
+    if (state === 'unreachable') throw new TypeError(describeFault(server));
     if (state === 'malformed') return new Response('[{"id":"hl-01"}]');
     if (state === '404' || state === '500') {
       const status = Number(state);
-      return new Response(JSON.stringify({ status, message: `Option Catalog is ${state}` }), { status });
+      return new Response(JSON.stringify({ status, message: describeFault(server) }), { status });
     }
-    if (state !== 'working') await delayUnlessAborted(state === 'slow' ? SLOW_RESPONSE_MS : Infinity, request.signal);
+    if (state !== 'working') await waitForDelay(state === 'slow' ? SLOW_RESPONSE_MS : Infinity, request.signal);
     return sendRequest(request);
   }
 

@@ -1,8 +1,8 @@
 import type { DownloadStorage } from '@/api/device/download-storage';
 import { createTransferGroup } from '@/api/device/transfer-group';
-import { delayUnlessAborted } from './abortable-delay';
+import { waitForDelay } from './delay';
 import type { FakeNetwork } from './fake-network';
-import { createOption, type Option } from './option';
+import { createOption, describeFault, type Option } from './option';
 
 const CHUNK_COUNT = 4;
 const SLOW_CHUNK_MS = 1000;
@@ -40,11 +40,11 @@ export function createFakeDownloadStorage<Content extends { size: number }>(
         await writeFile(fileName, content);
         const state = url.endsWith('.mp4') ? transfer.get() : 'working';
         for (let chunkNumber = 1; chunkNumber <= CHUNK_COUNT; chunkNumber += 1) {
-          if (state === 'slow') await delayUnlessAborted(SLOW_CHUNK_MS, transferSignal);
+          if (state === 'slow') await waitForDelay(SLOW_CHUNK_MS, transferSignal);
           network.assertOnline();
           onProgress((content.size * chunkNumber) / CHUNK_COUNT);
-          if (state === 'stalls') await delayUnlessAborted(Infinity, transferSignal);
-          if (state === 'fails') throw new Error('Option Downloads is fails');
+          if (state === 'stalls') await waitForDelay(Infinity, transferSignal);
+          if (state === 'fails') throw new Error(describeFault(transfer));
           if (state === 'truncates') return content.size / CHUNK_COUNT;
         }
         return content.size;

@@ -1,5 +1,5 @@
 import type { Network } from '@/api/device/network';
-import { createOption, type Option } from './option';
+import { createOption, describeFault, type Option } from './option';
 
 export interface FakeNetwork extends Network {
   options: { connection: Option<'online' | 'offline'> };
@@ -16,7 +16,7 @@ export function createFakeNetwork(): FakeNetwork {
     options: { connection },
     isOnline,
     assertOnline() {
-      if (!isOnline()) throw new TypeError('Option Connection is offline');
+      if (!isOnline()) throw new TypeError(describeFault(connection));
     },
     subscribe: (listener) => connection.store.subscribe(() => listener(isOnline())),
   };

@@ -1,7 +1,8 @@
 import type { Notifier, PermissionStatus } from '@/api/device/notifier';
 import type { ReminderType } from '@/constants/vocabulary';
 import type { PlannedNotification } from '@/data/reminders/notification-plan';
-import { createOption, type Option } from './option';
+import { waitForDelay } from './delay';
+import { createOption, describeFault, type Option } from './option';
 
 export interface FakeNotifier extends Notifier {
   options: {
@@ -27,8 +28,8 @@ export function createFakeNotifier(): FakeNotifier {
   let pendingTap: ReminderType | null = null;
 
   async function connectToScheduler(): Promise<void> {
-    if (scheduler.get() === 'hangs') await new Promise(() => undefined);
-    if (scheduler.get() === 'throws') throw new Error('Option Notification scheduler is throws');
+    if (scheduler.get() === 'hangs') await waitForDelay(Infinity);
+    if (scheduler.get() === 'throws') throw new Error(describeFault(scheduler));
   }
 
   function tapNotification(reminderType: ReminderType): void {

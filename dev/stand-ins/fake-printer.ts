@@ -1,6 +1,6 @@
 import type { Printer, PrintJob } from '@/api/device/printer';
-import { delay } from './delay';
-import { createOption, type Option } from './option';
+import { waitForDelay } from './delay';
+import { createOption, describeFault, type Option } from './option';
 
 const SLOW_PRINT_MS = 3000;
 
@@ -21,8 +21,8 @@ export function createFakePrinter(
     jobs,
     appliesMargins: false,
     async printToPdf(job) {
-      if (printing.get() === 'slow') await delay(SLOW_PRINT_MS);
-      if (printing.get() === 'fails') throw new Error('Option PDF export is fails');
+      if (printing.get() === 'slow') await waitForDelay(SLOW_PRINT_MS);
+      if (printing.get() === 'fails') throw new Error(describeFault(printing));
       jobs.push(job);
       return storeDocument(job);
     },

@@ -1,5 +1,5 @@
 import type { SecureStorage } from '@/api/device/secure-storage';
-import { createOption, type Option } from './option';
+import { createOption, describeFault, type Option } from './option';
 
 type KeyValueStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
 
@@ -20,7 +20,7 @@ export function createFakeSecureStorage(storage = createMemoryStorage()): FakeSe
   const access = createOption('Secure storage', ['working', 'throws']);
 
   function getStorage(): KeyValueStorage {
-    if (access.get() === 'throws') throw new Error('Option Secure storage is throws');
+    if (access.get() === 'throws') throw new Error(describeFault(access));
     return storage;
   }
 

@@ -18,6 +18,11 @@ export function createOption<const Value extends string>(
   return { label, values, store, get: store.getState, set: (value) => store.setState(value) };
 }
 
+/** Returns the message of the fault that the current value of `option` injects. */
+export function describeFault(option: Option): string {
+  return `Option "${option.label}" is set to "${option.get()}"`;
+}
+
 /** Collects the options of every stand-in among `services` that has an `options` object. */
 export function listOptions(services: object): Option[] {
   return Object.values(services).flatMap((service: { options?: Record<string, Option> }) =>

@@ -1,8 +1,10 @@
+import { BYTES_PER_MEGABYTE } from './units';
+
 export const BACKUP_FORMAT = 'lulltide-backup';
 export const BACKUP_FORMAT_VERSION = 1;
 
 export const MAX_BACKUP_MEGABYTES = 50;
-export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE;
 
 /** From this many days with entries that no export holds, Today suggests an export. */
 export const EXPORT_SUGGESTION_DAY_COUNT = 30;

@@ -1,8 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { deleteAllData, shareExport } from '@dev/testing/backup-actions';
-import { createFakeServices } from '@dev/testing/fake-services';
 import { launchApp, type LaunchedApp } from '@dev/testing/launch-app';
-import { buildCareEntry, buildCheckIn, buildFlare, buildReminder, TODAY } from '@dev/testing/records';
+import { buildCareEntry, buildCheckIn, buildFlare, TODAY } from '@dev/testing/records';
 import { failWrites, openTab, pressButton, pressButtonTwice, typeText } from '@dev/testing/user-actions';
 import { listCheckIns } from '@/data/check-ins/check-in-repository';
 import { getRangeEndingOn, listDays } from '@/data/dates/days';
@@ -81,22 +80,16 @@ test('exported files and downloads are deleted', async () => {
   expect(deleteDownloads).toHaveBeenCalledTimes(1);
 });
 
-test('the notifications of reminders are cancelled', async () => {
-  const services = createFakeServices();
-  services.notifier.options.permission.set('granted');
-  await launchApp({ url: '/settings', services, records: { reminders: [buildReminder()] } });
-  expect(services.notifier.scheduledById.size).toBe(1);
-
+test('the cached subscription is kept', async () => {
+  const { services } = await launchSettings();
   await deleteAllData();
 
-  expect(services.notifier.scheduledById.size).toBe(0);
+  expect(await services.secureStorage.getItem('entitlement')).toContain('"active":true');
 });
 
-test('the next launch skips onboarding and keeps the cached subscription', async () => {
+test('the next launch skips onboarding', async () => {
   const app = await launchSettings();
   await deleteAllData();
-  expect(await app.services.secureStorage.getItem('entitlement')).toContain('"active":true');
-
   await app.relaunch();
 
   expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();

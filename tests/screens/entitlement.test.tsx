@@ -1,20 +1,19 @@
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { renderRouter, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { createFakeServices, type FakeServices } from '@dev/testing/fake-services';
 import { settleApp } from '@dev/testing/launch-app';
 import { NOW } from '@dev/testing/records';
+import { advanceTimers } from '@dev/testing/routine-actions';
 import { pressButton, setAppState } from '@dev/testing/user-actions';
 import { PlusGate } from '@/components/subscription/plus-gate';
 import { useRequirePlus } from '@/components/subscription/use-require-plus';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { DAY_MS, MINUTE_MS } from '@/constants/units';
 import { openDatabase } from '@/data/database/open-database';
 import { updateSettings } from '@/data/settings/settings-repository';
 import type { Entitlement } from '@/data/subscription/entitlement';
 import { ServicesProvider } from '@/store/services';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 function GatedScreen() {
   return (
@@ -84,7 +83,7 @@ describe('cached entitlement', () => {
     await launchGates(services);
     expect(isUnlocked()).toBe(true);
     services.clock.advanceTime(MINUTE_MS);
-    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+    await advanceTimers(MINUTE_MS);
     expect(isUnlocked()).toBe(false);
   });
 

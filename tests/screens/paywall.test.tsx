@@ -1,24 +1,20 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { createFakeServices } from '@dev/testing/fake-services';
 import { launchApp, settleApp } from '@dev/testing/launch-app';
 import { NOW } from '@dev/testing/records';
+import { advanceTimers } from '@dev/testing/routine-actions';
 import { pressButton, pressButtonTwice, pressControl, setAppState } from '@dev/testing/user-actions';
 import { unavailableBilling } from '@/api/device/billing';
 import { PLANS_TIMEOUT_MS, PURCHASE_TIMEOUT_MS, RESTORE_TIMEOUT_MS } from '@/constants/subscription';
 import type { Entitlement } from '@/data/subscription/entitlement';
 
-function openPaywall(services = createFakeServices()) {
+function launchPaywall(services = createFakeServices()) {
   return launchApp({ url: '/paywall', services });
-}
-
-async function advanceTimers(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-  await settleApp();
 }
 
 describe('plans', () => {
   test('shows the prices of the store and the renewal terms', async () => {
-    await openPaywall();
+    await launchPaywall();
     expect(screen.getByRole('radio', { name: 'Yearly', checked: true })).toHaveTextContent(/\$29\.99/);
     expect(screen.getByRole('radio', { name: 'Monthly', checked: false })).toHaveTextContent(/\$3\.99/);
     expect(screen.getByText(/Renews automatically until you cancel/)).toBeVisible();
@@ -27,7 +23,7 @@ describe('plans', () => {
   test('a store that hangs shows loading, then that it is unavailable', async () => {
     const services = createFakeServices();
     services.billing.options.store.set('hangs');
-    await openPaywall(services);
+    await launchPaywall(services);
     expect(screen.getByText('Getting prices from the store…')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
     await advanceTimers(PLANS_TIMEOUT_MS);
@@ -37,7 +33,7 @@ describe('plans', () => {
   test('the production billing offers no purchase and reports no crash', async () => {
     const services = createFakeServices();
     Object.assign(services.billing, unavailableBilling);
-    await openPaywall(services);
+    await launchPaywall(services);
     await pressButton('Restore');
     expect(screen.getByText('The store isn’t available')).toBeVisible();
     expect(screen.getByText(/nothing was restored/)).toBeVisible();
@@ -48,7 +44,7 @@ describe('plans', () => {
   test('Try again loads the plans once the store is back', async () => {
     const services = createFakeServices();
     services.billing.options.store.set('unreachable');
-    await openPaywall(services);
+    await launchPaywall(services);
     services.billing.options.store.set('working');
     await pressButton('Try again');
     expect(screen.getByRole('radio', { name: /Yearly/ })).toBeVisible();
@@ -56,12 +52,19 @@ describe('plans', () => {
 });
 
 describe('Subscribe', () => {
-  test('buys the selected plan once for a double press, and closes the Paywall', async () => {
-    const app = await openPaywall();
-    const purchasePlan = jest.spyOn(app.services.billing, 'purchasePlan');
+  test('buys the selected plan once for a double press', async () => {
+    const { services } = await launchPaywall();
+    const purchasePlan = jest.spyOn(services.billing, 'purchasePlan');
     await pressControl('radio', /Monthly/);
     await pressButtonTwice('Subscribe');
+
     expect(purchasePlan.mock.calls).toEqual([['plus.monthly']]);
+  });
+
+  test('closes the Paywall with a message', async () => {
+    const app = await launchPaywall();
+    await pressButtonTwice('Subscribe');
+
     expect(app.getPathname()).toBe('/');
     expect(screen.getByText('Lulltide Plus is active.')).toBeVisible();
   });
@@ -71,7 +74,7 @@ describe('Subscribe', () => {
     ['declines', /The purchase didn’t finish/],
     ['defers', /hasn’t confirmed your purchase yet/],
   ] as const)('a store that %s leaves the user on the Paywall with a message', async (behavior, message) => {
-    const app = await openPaywall();
+    const app = await launchPaywall();
     app.services.billing.options.store.set(behavior);
     await pressButton('Subscribe');
     expect(screen.getByText(message)).toBeVisible();
@@ -79,7 +82,7 @@ describe('Subscribe', () => {
   });
 
   test('a purchase that completes after its timeout still activates Plus', async () => {
-    const app = await openPaywall();
+    const app = await launchPaywall();
     let resolvePurchase: (entitlement: Entitlement) => void = () => undefined;
     jest
       .spyOn(app.services.billing, 'purchasePlan')
@@ -93,7 +96,7 @@ describe('Subscribe', () => {
   });
 
   test('Restore is ignored during a purchase', async () => {
-    const { services } = await openPaywall();
+    const { services } = await launchPaywall();
     const restorePurchases = jest.spyOn(services.billing, 'restorePurchases');
     services.billing.options.store.set('hangs');
     fireEvent.press(screen.getByRole('button', { name: 'Subscribe' }));
@@ -105,20 +108,20 @@ describe('Subscribe', () => {
 
 describe('Restore', () => {
   test('a valid purchase closes the Paywall', async () => {
-    const app = await openPaywall();
+    const app = await launchPaywall();
     app.services.billing.options.subscription.set('restorable');
     await pressButton('Restore');
     expect(app.getPathname()).toBe('/');
   });
 
   test('says when there is nothing to restore', async () => {
-    await openPaywall();
+    await launchPaywall();
     await pressButton('Restore');
     expect(screen.getByText(/no subscription to restore/)).toBeVisible();
   });
 
   test('a store that hangs ends in a message', async () => {
-    const { services } = await openPaywall();
+    const { services } = await launchPaywall();
     services.billing.options.store.set('hangs');
     await pressButton('Restore');
     await advanceTimers(RESTORE_TIMEOUT_MS);
@@ -128,7 +131,7 @@ describe('Restore', () => {
 
 describe('navigation', () => {
   test('Close works while the store hangs', async () => {
-    const app = await openPaywall();
+    const app = await launchPaywall();
     app.services.billing.options.store.set('hangs');
     await pressButton('Subscribe');
     await pressButton('Close');
@@ -136,13 +139,13 @@ describe('navigation', () => {
   });
 
   test.each(['Terms', 'Privacy'])('%s opens a page in the app', async (name) => {
-    await openPaywall();
+    await launchPaywall();
     await pressButton(name);
     expect(screen.getByRole('heading', { name })).toBeVisible();
   });
 
   test('closes on return from Terms if Plus became active meanwhile', async () => {
-    const app = await openPaywall();
+    const app = await launchPaywall();
     await pressButton('Terms');
     app.services.billing.options.subscription.set('active');
     await setAppState(app.services, 'active');

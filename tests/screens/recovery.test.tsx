@@ -25,7 +25,7 @@ async function countCheckIns(sql: Sql) {
 }
 
 /** Stores 400 check-ins, runs `statement` on the database, and launches again. */
-async function launchAfter(statement: string, migrations = ORIGINAL_MIGRATIONS) {
+async function relaunchAfterStatement(statement: string, migrations = ORIGINAL_MIGRATIONS) {
   const symptomEntries = listDays(getRangeEndingOn(TODAY, 400)).map((date) => buildCheckIn({ date }));
   const app = await launchApp({ records: { symptomEntries } });
   await app.readDatabase((sql) => sql.execAsync(statement));
@@ -34,7 +34,10 @@ async function launchAfter(statement: string, migrations = ORIGINAL_MIGRATIONS) 
 }
 
 function launchWithFailingMigration() {
-  return launchAfter('', [...ORIGINAL_MIGRATIONS, 'DELETE FROM symptom_entries; SELECT * FROM missing_table']);
+  return relaunchAfterStatement('', [
+    ...ORIGINAL_MIGRATIONS,
+    'DELETE FROM symptom_entries; SELECT * FROM missing_table',
+  ]);
 }
 
 function launchWithDamagedFile() {
@@ -78,7 +81,7 @@ test('"Try again" says so when the fault remains', async () => {
 });
 
 test('a database from a newer version asks for an update', async () => {
-  await launchAfter('PRAGMA user_version = 1000');
+  await relaunchAfterStatement('PRAGMA user_version = 1000');
 
   expect(screen.getByText(/Update the app to open them/)).toBeOnTheScreen();
 });
@@ -87,7 +90,7 @@ test.each([
   ['is from a newer version', 'PRAGMA user_version = 1000'],
   ['opens without its settings', 'DROP TABLE settings'],
 ])('restoring over a database that %s archives it whole', async (_name, statement) => {
-  const app = await launchAfter(statement);
+  const app = await relaunchAfterStatement(statement);
 
   await restoreAndOnboard(app.services);
 

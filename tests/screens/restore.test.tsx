@@ -14,6 +14,7 @@ import {
   buildWearTimer,
   NOW,
 } from '@dev/testing/records';
+import { buildWeeklyReminders } from '@dev/testing/reminders';
 import { failWrites, pressButton, pressButtonTwice, pressControl } from '@dev/testing/user-actions';
 import { createBackup } from '@/data/backup/create-backup';
 
@@ -34,7 +35,7 @@ function launchSettings(records = {}) {
   return launchApp({ url: '/settings', records });
 }
 
-function readData(app: LaunchedApp) {
+function readStoredData(app: LaunchedApp) {
   return app.readDatabase((sql) => createBackup(sql, NOW.instant));
 }
 
@@ -48,10 +49,10 @@ test('export, delete all and restore return every record, with the reminder stil
   await pressButton('Restore');
 
   expect(screen.getByText('Your backup is restored')).toBeOnTheScreen();
-  expect(await readData(app)).toMatchObject(RECORDS);
+  expect(await readStoredData(app)).toMatchObject(RECORDS);
 });
 
-test('the preview counts what will be added, and cancelling adds nothing', async () => {
+test('the preview counts what will be added', async () => {
   const app = await launchSettings();
 
   await chooseBackup(app.services, FOUR_MONTHS_JSON);
@@ -59,8 +60,13 @@ test('the preview counts what will be added, and cancelling adds nothing', async
   for (const text of [/from 20 December 2026/, '100 check-ins', '9 flares', '154 care entries']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test('cancelling the preview adds nothing', async () => {
+  const app = await launchSettings();
+  await chooseBackup(app.services, FOUR_MONTHS_JSON);
   await pressButton('Cancel');
-  expect((await readData(app)).symptomEntries).toEqual([]);
+  expect((await readStoredData(app)).symptomEntries).toEqual([]);
 });
 
 test('the preview names what will be skipped and the flare that will be ended', async () => {
@@ -97,12 +103,12 @@ test.each([
   ['This file is too large', new Uint8Array(60_000_000)],
 ])('a refused file shows "%s" and changes nothing', async (title, content) => {
   const app = await launchSettings(RECORDS);
-  const dataBefore = await readData(app);
+  const dataBefore = await readStoredData(app);
 
   await chooseBackup(app.services, content);
 
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
-  expect(await readData(app)).toEqual(dataBefore);
+  expect(await readStoredData(app)).toEqual(dataBefore);
 });
 
 test('another file can be chosen after a refusal', async () => {
@@ -147,7 +153,7 @@ test('a failed restore is shown and can be tried again from the preview', async 
   expect(screen.getByText(/The restore didn’t finish, and nothing was changed/)).toBeOnTheScreen();
   allowWrites();
   await pressButton('Restore');
-  expect((await readData(app)).symptomEntries).toHaveLength(100);
+  expect((await readStoredData(app)).symptomEntries).toHaveLength(100);
 });
 
 test('a double press restores once', async () => {
@@ -159,19 +165,16 @@ test('a double press restores once', async () => {
   expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
 
-test('reminders that need more than 64 notifications are restored, and at most 64 are scheduled', async () => {
+test('reminders that need more than 64 notifications are restored, and the 12 that fit are scheduled', async () => {
   const app = await launchSettings();
   app.services.notifier.options.permission.set('granted');
-  const reminders = Array.from({ length: 20 }, (_, index) =>
-    buildReminder({ time: `08:${10 + index}`, weekdays: [1, 2, 3, 4, 5] }),
-  );
+  const reminders = buildWeeklyReminders(20, [1, 2, 3, 4, 5]);
   await chooseBackup(app.services, JSON.stringify(buildBackup({ reminders })));
 
   await pressButton('Restore');
 
-  expect((await readData(app)).reminders).toEqual(reminders);
-  expect(app.services.notifier.scheduledById.size).toBeGreaterThanOrEqual(60);
-  expect(app.services.notifier.scheduledById.size).toBeLessThanOrEqual(64);
+  expect((await readStoredData(app)).reminders).toEqual(reminders);
+  expect(app.services.notifier.scheduledById.size).toBe(60);
 });
 
 test('a backup can be restored during onboarding', async () => {
@@ -185,5 +188,5 @@ test('a backup can be restored during onboarding', async () => {
   await pressButton('Not now');
 
   expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
-  expect((await readData(app)).symptomEntries).toHaveLength(100);
+  expect((await readStoredData(app)).symptomEntries).toHaveLength(100);
 });

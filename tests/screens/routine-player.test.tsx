@@ -25,7 +25,7 @@ async function launchPlayer(playedSec = 0, routine = SEATED_ROUTINE) {
   return app;
 }
 
-function readEntries(app: LaunchedApp) {
+function listStoredEntries(app: LaunchedApp) {
   return app.readDatabase((sql) => listCareEntries(sql, { start: TODAY, end: TODAY }));
 }
 
@@ -152,31 +152,44 @@ test('stopping logs the minutes played, without the skipped ones', async () => {
   await pressButton('Stop');
   await pressButtonTwice('Log movement');
 
-  expect(await readEntries(app)).toMatchObject([{ type: 'movement', durationMin: 1, routineId: SEATED_ROUTINE.id }]);
+  expect(await listStoredEntries(app)).toMatchObject([
+    { type: 'movement', durationMin: 1, routineId: SEATED_ROUTINE.id },
+  ]);
   expect(app.getPathname()).toBe(url);
 });
 
-test('a repeated end event gives one offer, with the advice for a lying routine', async () => {
-  const app = await launchPlayer(300, ELEVATED_ROUTINE);
+test('the end of a lying routine advises how to get up', async () => {
+  const { services } = await launchPlayer(300, ELEVATED_ROUTINE);
+  await emitVideoEvent(services, 'ended');
 
-  await emitVideoEvent(app.services, 'ended');
-  await emitVideoEvent(app.services, 'ended');
   expect(screen.getByText(/^Roll to your side/)).toBeOnTheScreen();
+});
+
+test('a repeated end event gives one offer', async () => {
+  const app = await launchPlayer(300, ELEVATED_ROUTINE);
+  await emitVideoEvent(app.services, 'ended');
+  await emitVideoEvent(app.services, 'ended');
   await pressButton('Log movement');
 
-  expect(await readEntries(app)).toMatchObject([{ durationMin: 5 }]);
+  expect(await listStoredEntries(app)).toMatchObject([{ durationMin: 5 }]);
   expect(screen.queryByText('Log it as movement?')).toBeNull();
 });
 
-test('declining the offer logs nothing and leaves the player released', async () => {
+test('declining the offer logs nothing', async () => {
   const app = await launchPlayer(90);
-
   await pressButton('Close');
   await pressButton('Not now');
 
-  expect(await readEntries(app)).toEqual([]);
-  expect(getCurrentPlayer(app.services).state.isReleased).toBe(true);
-  expect(app.services.speech.getCurrentText()).toBeNull();
+  expect(await listStoredEntries(app)).toEqual([]);
+});
+
+test('leaving releases the player and stops speech', async () => {
+  const { services } = await launchPlayer(90);
+  await pressButton('Close');
+  await pressButton('Not now');
+
+  expect(getCurrentPlayer(services).state.isReleased).toBe(true);
+  expect(services.speech.getCurrentText()).toBeNull();
 });
 
 test('stopping before anything has played returns to the safety card', async () => {
@@ -207,5 +220,5 @@ test('a failed save keeps the offer for another try', async () => {
   restoreWrites();
   await pressButton('Log movement');
 
-  expect(await readEntries(app)).toMatchObject([{ durationMin: 2 }]);
+  expect(await listStoredEntries(app)).toMatchObject([{ durationMin: 2 }]);
 });

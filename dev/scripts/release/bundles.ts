@@ -1,9 +1,9 @@
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { BYTES_PER_MEGABYTE } from '@/constants/units';
 import { runExpo } from './run-command';
 
-const BYTES_PER_MB = 1_000_000;
-const MAX_ANDROID_BYTECODE_BYTES = 8 * BYTES_PER_MB;
+const MAX_ANDROID_BYTECODE_BYTES = 8 * BYTES_PER_MEGABYTE;
 const LISTED_PACKAGE_COUNT = 10;
 const ENTRY_FILE = 'index.tsx';
 /** `dev/` is also linked as the workspace package `lulltide-dev`. */
@@ -53,7 +53,7 @@ export function exportBundles(outputDirectory: string): Bundle[] {
 }
 
 function formatMegabytes(byteCount: number): string {
-  return `${(byteCount / BYTES_PER_MB).toFixed(2)} MB`;
+  return `${(byteCount / BYTES_PER_MEGABYTE).toFixed(2)} MB`;
 }
 
 export function findBundleProblems({ platform, bytecodeBytes, sources }: Bundle): string[] {

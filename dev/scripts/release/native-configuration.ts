@@ -4,7 +4,17 @@ import { AndroidConfig, XML, type AndroidManifest } from 'expo/config-plugins';
 import { runExpo } from './run-command';
 
 const EXTRACTION_RULES_PATH = 'plugins/data-extraction-rules.xml';
-const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
+const BACKUP_DOMAINS = [
+  'root',
+  'file',
+  'database',
+  'sharedpref',
+  'external',
+  'device_root',
+  'device_file',
+  'device_database',
+  'device_sharedpref',
+];
 
 /** docs/privacy.md gives the reason for each. */
 const ALLOWED_ANDROID_PERMISSIONS = [

@@ -8,21 +8,21 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: jest.fn(),
 }));
 
-function authenticateWith(level: SecurityLevel, result: object) {
+function authenticateWithResult(level: SecurityLevel, result: object) {
   jest.mocked(getEnrolledLevelAsync).mockResolvedValue(level);
   jest.mocked(authenticateAsync).mockReset().mockResolvedValue(result);
   return expoAuthenticator.authenticateOwner('Unlock');
 }
 
 test('a phone with a passcode and no biometrics falls back to the passcode', async () => {
-  expect(await authenticateWith(SecurityLevel.SECRET, { success: true })).toBe('success');
+  expect(await authenticateWithResult(SecurityLevel.SECRET, { success: true })).toBe('success');
   expect(authenticateAsync).toHaveBeenCalledWith(
     expect.objectContaining({ promptMessage: 'Unlock', disableDeviceFallback: false }),
   );
 });
 
 test('a phone without a passcode is unavailable and shows no prompt', async () => {
-  expect(await authenticateWith(SecurityLevel.NONE, { success: true })).toBe('unavailable');
+  expect(await authenticateWithResult(SecurityLevel.NONE, { success: true })).toBe('unavailable');
   expect(authenticateAsync).not.toHaveBeenCalled();
 });
 
@@ -30,7 +30,7 @@ test.each([
   ['passcode_not_set', 'ios'],
   ['not_enrolled', 'android'],
 ])('error %s means unavailable on %s only', async (error, platform) => {
-  const result = await authenticateWith(SecurityLevel.SECRET, { success: false, error });
+  const result = await authenticateWithResult(SecurityLevel.SECRET, { success: false, error });
 
   expect(result).toBe(Platform.OS === platform ? 'unavailable' : 'failure');
 });
@@ -38,6 +38,6 @@ test.each([
 test.each(['user_cancel', 'system_cancel', 'app_cancel', 'lockout', 'not_available', 'unknown: -1004'])(
   'error %s is a failure',
   async (error) => {
-    expect(await authenticateWith(SecurityLevel.BIOMETRIC_STRONG, { success: false, error })).toBe('failure');
+    expect(await authenticateWithResult(SecurityLevel.BIOMETRIC_STRONG, { success: false, error })).toBe('failure');
   },
 );

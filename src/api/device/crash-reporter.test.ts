@@ -22,7 +22,7 @@ async function captureEvents(triggerError: () => void) {
   return mockEnvelopes.flatMap(([, items]) => items.map(([, event]) => event));
 }
 
-function saveCheckIn(message: string) {
+function createSaveError(message: string) {
   return new TypeError(message, { cause: new Error(NOTE) });
 }
 
@@ -48,10 +48,10 @@ describe('with a DSN', () => {
   });
 
   test.each([
-    ['its message, cause, breadcrumbs and context', saveCheckIn(`INSERT failed for "${NOTE}"`)],
+    ['its message, cause, breadcrumbs and context', createSaveError(`INSERT failed for "${NOTE}"`)],
     [
       'message lines that look like stack frames',
-      saveCheckIn(`${'x'.repeat(400)}\n at ${NOTE} (home:10:30)\n${NOTE}@home/legs:1`),
+      createSaveError(`${'x'.repeat(400)}\n at ${NOTE} (home:10:30)\n${NOTE}@home/legs:1`),
     ],
     ['its name', Object.assign(new Error('Failed'), { name: NOTE })],
     ['a thrown string', NOTE],
@@ -64,7 +64,7 @@ describe('with a DSN', () => {
   });
 
   test('an event holds only the allowed fields', async () => {
-    const [event] = await captureEvents(() => reportError(saveCheckIn('Allowed fields')));
+    const [event] = await captureEvents(() => reportError(createSaveError('Allowed fields')));
 
     expect(JSON.parse(JSON.stringify(event))).toEqual({
       event_id: expect.any(String),
@@ -87,15 +87,15 @@ describe('with a DSN', () => {
   });
 
   test('the stack ends at the function that created the error', async () => {
-    const [event] = await captureEvents(() => reportError(saveCheckIn('Two lines\n at home')));
+    const [event] = await captureEvents(() => reportError(createSaveError('Two lines\n at home')));
 
-    expect(event.exception.values[0].stacktrace.frames.at(-1)).toMatchObject({ function: 'saveCheckIn' });
+    expect(event.exception.values[0].stacktrace.frames.at(-1)).toMatchObject({ function: 'createSaveError' });
   });
 
   test('an uncaught error is sent without the note', async () => {
     mockEnvelopes.length = 0;
 
-    await ErrorUtils.getGlobalHandler()(saveCheckIn(NOTE), true);
+    await ErrorUtils.getGlobalHandler()(createSaveError(NOTE), true);
     await Sentry.flush();
 
     expect(JSON.stringify(mockEnvelopes)).toContain('"level":"fatal"');

@@ -5,7 +5,7 @@ import type { Sql, SqlTask } from '@/data/database/database';
 import { excludeDirectoryFromBackup } from '../../../modules/backup-exclusion';
 import { DOWNLOAD_DIRECTORY_NAME } from './download-storage';
 
-export const DATABASE_FILE_NAME = 'lulltide.db';
+const DATABASE_FILE_NAME = 'lulltide.db';
 
 /** The default directory of expo-sqlite, under the documents directory. */
 const DATABASE_DIRECTORY_NAME = 'SQLite';

@@ -96,7 +96,10 @@ test('a stored file is listed and has a URI', async () => {
   await expect(expoDownloadStorage.getFileUri('video.mp4')).resolves.toBe(VIDEO_URI);
 });
 
-test('a missing file has no URI, and deleting it succeeds', async () => {
+test('a missing file has no URI', async () => {
   await expect(expoDownloadStorage.getFileUri('video.mp4')).resolves.toBeNull();
+});
+
+test('deleting a missing file succeeds', async () => {
   await expect(expoDownloadStorage.deleteFile('video.mp4')).resolves.toBeUndefined();
 });

@@ -3,7 +3,7 @@ import { createTransferGroup } from './transfer-group';
 
 export const DOWNLOAD_DIRECTORY_NAME = 'routines';
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: string;
   fileName: string;
   signal: AbortSignal;

@@ -110,10 +110,14 @@ describe('permission', () => {
 
   test('the channel is created before the request, on Android only', async () => {
     const calls: string[] = [];
-    expoMock.setNotificationChannelAsync.mockImplementation(async (id) => (calls.push(id), null));
-    expoMock.requestPermissionsAsync.mockImplementation(
-      async () => (calls.push('request'), { granted: true } as never),
-    );
+    expoMock.setNotificationChannelAsync.mockImplementation(async (id) => {
+      calls.push(id);
+      return null;
+    });
+    expoMock.requestPermissionsAsync.mockImplementation(async () => {
+      calls.push('request');
+      return { granted: true } as never;
+    });
     await createExpoNotifier().requestPermission();
     expect(calls).toEqual(Platform.OS === 'android' ? ['reminders', 'request'] : ['request']);
   });

@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-export type SecureKey = 'entitlement' | 'appLock';
+type SecureKey = 'entitlement' | 'appLock';
 
 /** A read rejects while the phone is locked, which is not the same as a missing value. */
 export interface SecureStorage {

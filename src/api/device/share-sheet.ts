@@ -1,6 +1,6 @@
 import { shareAsync } from 'expo-sharing';
 
-export type SharedFileType = 'pdf' | 'json';
+type SharedFileType = 'pdf' | 'json';
 
 export interface ShareSheet {
   /** Resolves in the same way whether the user sent the file or cancelled. */

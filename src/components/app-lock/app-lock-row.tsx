@@ -6,6 +6,6 @@ import { ToggleRow } from '../ui/toggle';
 
 export function AppLockRow(): ReactNode {
   const isEnabled = useAppLockStore((state) => state.isEnabled);
-  const setAppLock = useSetAppLock();
-  return <ToggleRow icon={Fingerprint} label="App lock" isOn={isEnabled} onChange={setAppLock.run} />;
+  const toggling = useSetAppLock();
+  return <ToggleRow icon={Fingerprint} label="App lock" isOn={isEnabled} onChange={toggling.run} />;
 }

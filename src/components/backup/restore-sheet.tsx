@@ -2,7 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ComponentProps, ReactNode } from 'react';
-import { describeBackupProblem } from '@/data/backup/backup-error';
+import { describeBackupProblem } from '@/data/backup/describe-problem';
 import { isPlanEmpty } from '@/data/backup/plan-restore';
 import { useRestoreFlow, type RestoreMode } from '@/store/backup/restore';
 import { useDateFormatter } from '@/store/formatting';

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { ISO_WEEKDAYS } from '@/constants/reminders';
+import { DAYS_PER_WEEK } from '@/constants/units';
 import { useNamedWeekdays } from '@/store/reminders/reminders';
 import { FieldError } from '../form/field-error';
+import { toggleItem } from '../form/toggle-item';
 import { useField } from '../form/use-field';
 import { Card } from '../ui/card';
 import { Chip, ChipGroup } from '../ui/chip';
@@ -9,11 +11,7 @@ import { Chip, ChipGroup } from '../ui/chip';
 export function WeekdaysField(): ReactNode {
   const { value: weekdays, setValue, error } = useField<number[]>('weekdays');
   const namedWeekdays = useNamedWeekdays();
-  const isEveryDay = weekdays.length === ISO_WEEKDAYS.length;
-
-  function toggleWeekday(toggledWeekday: number): void {
-    setValue(ISO_WEEKDAYS.filter((weekday) => weekdays.includes(weekday) !== (weekday === toggledWeekday)));
-  }
+  const isEveryDay = weekdays.length === DAYS_PER_WEEK;
 
   return (
     <Card title="Days">
@@ -24,7 +22,7 @@ export function WeekdaysField(): ReactNode {
             key={weekday}
             label={shortName}
             isSelected={weekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
+            onPress={() => setValue(toggleItem(weekdays, weekday, ISO_WEEKDAYS))}
           />
         ))}
       </ChipGroup>

@@ -52,7 +52,7 @@ export function DownloadButton({
   size = SIZES.touchTarget,
 }: DownloadButtonProps): ReactNode {
   const percent = useDownloadPercent(routine.id);
-  const { startDownload, cancelDownload, removeDownload } = useDownloadActions(routine);
+  const { startDownload, cancelDownload, removal } = useDownloadActions(routine);
   const requirePlus = useRequirePlus();
   const isLocked = !useHasPlus() && routine.premium;
   const { title } = routine;
@@ -72,7 +72,7 @@ export function DownloadButton({
   // Removal needs no Plus, so that a former subscriber can free the space.
   if (downloadStatus !== 'none') {
     const label = `Remove download of ${title}`;
-    return <IconButton {...appearance} icon={CircleCheck} label={label} onPress={removeDownload.run} />;
+    return <IconButton {...appearance} icon={CircleCheck} label={label} onPress={removal.run} />;
   }
   if (isLocked) {
     const onPress = (): void => requirePlus(startDownload);

@@ -7,13 +7,13 @@ import { ListCard } from '../ui/card';
 import { ListRow } from '../ui/list-row';
 
 export function DownloadCard({ item }: { item: LibraryItem }): ReactNode {
-  const { removeDownload } = useDownloadActions(item.routine);
+  const { removal } = useDownloadActions(item.routine);
   return (
     <ListCard>
       <ListRow
         title="On this phone"
         subtitle={formatFileSize(item.media.routine.sizeBytes)}
-        control={<Button label="Remove download" variant="text" tone="danger" isCompact onPress={removeDownload.run} />}
+        control={<Button label="Remove download" variant="text" tone="danger" isCompact onPress={removal.run} />}
       />
     </ListCard>
   );

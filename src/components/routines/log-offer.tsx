@@ -14,7 +14,7 @@ import type { PlaybackResult } from './routine-player';
 export function LogOffer({ routine, result }: { routine: Routine; result: PlaybackResult }): ReactNode {
   const closeScreen = useCloseScreen();
   const minutes = toLoggedMinutes(result.playedSec);
-  const logRoutine = useLogRoutine(routine, minutes, closeScreen);
+  const logging = useLogRoutine(routine, minutes, closeScreen);
   const closingAdvice = getClosingAdvice(routine);
   const playedTime = minutes === null ? 'Less than a minute' : formatCount(minutes, 'minute');
   useSpokenCue(result.isFinished ? ['That’s the end of the routine.', closingAdvice].join(' ').trim() : null);
@@ -28,7 +28,7 @@ export function LogOffer({ routine, result }: { routine: Routine; result: Playba
       <Text variant="bodyStrong" isCentered>
         Log it as movement?
       </Text>
-      <Button label="Log movement" isPending={logRoutine.isPending} onPress={logRoutine.run} />
+      <Button label="Log movement" isPending={logging.isPending} onPress={logging.run} />
       <Button label="Not now" variant="tinted" onPress={closeScreen} />
     </MessageScreen>
   );

@@ -14,7 +14,7 @@ const FRAME_WIDTH = 6;
 export function Thumbnail({ uri, style }: { uri: string; style?: StyleProp<ViewStyle> }): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.picture, style]}>
+    <View aria-hidden style={[styles.viewport, style]}>
       <Icon source={Flower2} color="control" />
       <Image source={{ uri }} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />
     </View>
@@ -26,13 +26,13 @@ export function MediaFrame({ children }: { children: ReactNode }): ReactNode {
   return <Card style={useStyles().frame}>{children}</Card>;
 }
 
-export function Picture({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useStyles().picture}>{children}</View>;
+export function Viewport({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().viewport}>{children}</View>;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { padding: FRAME_WIDTH, gap: 0 },
-  picture: {
+  viewport: {
     aspectRatio: VIDEO_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,16 +3,10 @@ import { Fragment, useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ROUTINE_CATEGORY_LABELS } from '@/constants/routines';
 import { SPACING } from '@/constants/theme';
-import {
-  buildLibrary,
-  groupByCategory,
-  isPlayable,
-  selectFeaturedItem,
-  type LibraryItem,
-} from '@/data/routines/library';
+import { groupByCategory, isPlayable, selectFeaturedItem, type LibraryItem } from '@/data/routines/library';
 import type { RemoteCatalog } from '@/store/routines/catalog';
 import { useDeleteOrphanFiles } from '@/store/routines/downloads';
-import type { StoredRoutines } from '@/store/routines/library';
+import { listLibraryItems, type StoredRoutines } from '@/store/routines/library';
 import { useSettings } from '@/store/settings';
 import { useHasPlus } from '@/store/subscription/entitlement';
 import { Card } from '../ui/card';
@@ -32,7 +26,7 @@ export function RoutineList({ catalog, stored }: { catalog: RemoteCatalog; store
     if (isFocused) deleteOrphanFiles();
   }, [isFocused, deleteOrphanFiles, stored.downloads]);
 
-  const items = buildLibrary(catalog.routines ?? stored.cachedRoutines, stored.downloads);
+  const items = listLibraryItems(catalog, stored);
   if (items.length === 0) {
     return (
       <CatalogFallback catalog={catalog}>

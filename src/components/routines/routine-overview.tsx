@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CONNECT_MESSAGE } from '@/constants/routines';
 import { SIZES, SPACING } from '@/constants/theme';
+import { joinDetails } from '@/data/format/descriptions';
 import { isPlayable, type LibraryItem } from '@/data/routines/library';
 import { getStepDurationSec } from '@/data/routines/routine';
 import {
@@ -67,7 +68,7 @@ export function RoutineOverview(props: RoutineOverviewProps): ReactNode {
         <Text variant="title" role="heading">
           {routine.title}
         </Text>
-        <Text variant="secondary">{`${describeRoutine(routine)} · ${describeEquipment(routine)}`}</Text>
+        <Text variant="secondary">{joinDetails([describeRoutine(routine), describeEquipment(routine)])}</Text>
         {isPlayable(item, catalog.isReachable) && <RoutineStatus item={item} isReachable={catalog.isReachable} />}
       </View>
       <SafetyCard routine={routine} />

@@ -5,7 +5,8 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { STEP_SIDE_LABELS } from '@/constants/routines';
+import { DOUBLE_PRESS_INTERVAL_MS, STEP_SIDE_LABELS } from '@/constants/routines';
+import { joinDetails } from '@/data/format/descriptions';
 import type { RoutineMedia } from '@/data/routines/library';
 import { getSpokenCue } from '@/data/routines/routine-text';
 import { getTimelinePoint } from '@/data/routines/timeline';
@@ -18,10 +19,9 @@ import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
 import { useBackHandler } from '../ui/use-back-handler';
 import { PlayerControls } from './player-controls';
-import { StepGuide, StepProgress } from './step-guide';
-import { VideoStage } from './video-stage';
-
-const DOUBLE_PRESS_INTERVAL_MS = 500;
+import { RoutineVideo } from './routine-video';
+import { StepGuide } from './step-guide';
+import { StepProgress } from './step-progress';
 
 export interface PlaybackResult {
   playedSec: number;
@@ -30,12 +30,12 @@ export interface PlaybackResult {
 
 function MuteButton(): ReactNode {
   const { spokenCues } = useSettings();
-  const toggleSpokenCues = useToggleSpokenCues();
+  const toggling = useToggleSpokenCues();
   return (
     <IconButton
       icon={spokenCues ? Volume2 : VolumeX}
       label={spokenCues ? 'Mute spoken cues' : 'Turn on spoken cues'}
-      onPress={toggleSpokenCues.run}
+      onPress={toggling.run}
     />
   );
 }
@@ -102,7 +102,7 @@ export function RoutinePlayer({ media, onEnd }: RoutinePlayerProps): ReactNode {
       header={
         <Header
           title={routine.title}
-          subtitle={stepLabels.filter(Boolean).join(' · ')}
+          subtitle={joinDetails(stepLabels)}
           leading="close"
           onLeadingPress={stopRoutine}
           trailing={<MuteButton />}
@@ -119,7 +119,7 @@ export function RoutinePlayer({ media, onEnd }: RoutinePlayerProps): ReactNode {
         </>
       }
     >
-      <VideoStage playback={playback} thumbnailUri={media.thumbnailUri} />
+      <RoutineVideo playback={playback} thumbnailUri={media.thumbnailUri} />
       <StepProgress routine={routine} point={point} />
       {status === 'failed' ? <FailureNotice media={media} /> : <StepGuide point={point} />}
     </Screen>

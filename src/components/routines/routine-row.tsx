@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { joinDetails } from '@/data/format/descriptions';
 import type { LibraryItem } from '@/data/routines/library';
 import { describeRoutine } from '@/data/routines/routine-text';
 import { Text } from '../ui/text';
@@ -26,7 +27,7 @@ export function RoutineRow({ item, isLocked, isReachable }: RoutineRowProps): Re
         {!hasLargeText && <Thumbnail uri={media.thumbnailUri} style={styles.thumbnail} />}
         <View style={styles.texts}>
           <Text variant="bodyStrong">{routine.title}</Text>
-          <Text variant="secondary">{`${describeRoutine(media.routine)}${isLocked ? ' · Plus' : ''}`}</Text>
+          <Text variant="secondary">{joinDetails([describeRoutine(media.routine), isLocked && 'Plus'])}</Text>
           <RoutineStatus item={item} isReachable={isReachable} />
         </View>
       </Touchable>

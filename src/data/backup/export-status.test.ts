@@ -16,7 +16,7 @@ function buildCheckIns(dayCount: number) {
   return listDays(getRangeEndingOn(TODAY, dayCount)).map((date) => buildCheckIn({ date }));
 }
 
-async function isSuggested(records: Records, settings: SettingsChanges = {}) {
+async function isExportSuggested(records: Records, settings: SettingsChanges = {}) {
   const database = await openTestDatabase(records);
   await database.write((sql) => updateSettings(sql, settings));
   return database.read((sql) => needsExportSuggestion(sql, NOW));
@@ -26,20 +26,20 @@ test.each([
   [29, false],
   [30, true],
 ])('with %i days never exported, the suggestion is %s', async (dayCount, expected) => {
-  expect(await isSuggested({ symptomEntries: buildCheckIns(dayCount) })).toBe(expected);
+  expect(await isExportSuggested({ symptomEntries: buildCheckIns(dayCount) })).toBe(expected);
 });
 
 test('days with only a flare or only care count', async () => {
   const flares = [buildFlare({ startDate: '2026-10-01', endDate: '2026-10-02' })];
   const careEntries = [buildCareEntry({ date: '2026-10-10T08:00' })];
 
-  expect(await isSuggested({ symptomEntries: buildCheckIns(28), flares, careEntries })).toBe(true);
+  expect(await isExportSuggested({ symptomEntries: buildCheckIns(28), flares, careEntries })).toBe(true);
 });
 
 test('a second entry on a day and a future appointment do not count', async () => {
   const careEntries = [buildCareEntry(), buildAppointment()];
 
-  expect(await isSuggested({ symptomEntries: buildCheckIns(29), careEntries })).toBe(false);
+  expect(await isExportSuggested({ symptomEntries: buildCheckIns(29), careEntries })).toBe(false);
 });
 
 describe.each([
@@ -50,11 +50,11 @@ describe.each([
   const day = addDays(TODAY, -dayCount);
 
   test('since an export', async () => {
-    expect(await isSuggested(records, { lastExportedAt: `${day}T12:00:00.000Z` })).toBe(expected);
+    expect(await isExportSuggested(records, { lastExportedAt: `${day}T12:00:00.000Z` })).toBe(expected);
   });
 
   test('since a dismissal', async () => {
-    expect(await isSuggested(records, { exportSuggestionDismissedOn: day })).toBe(expected);
+    expect(await isExportSuggested(records, { exportSuggestionDismissedOn: day })).toBe(expected);
   });
 });
 

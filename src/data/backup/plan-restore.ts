@@ -17,7 +17,7 @@ export interface RestorePlan {
   endedFlares: Flare[];
   /** Skipped because the phone, or an earlier record of the backup, has their id or their check-in day. */
   duplicateCount: number;
-  /** Skipped because their day would have more than 24 hours of compression. */
+  /** Skipped because their day would exceed `MAX_DAILY_COMPRESSION_HOURS`. */
   overCapCount: number;
   hasSkippedWearTimer: boolean;
   hasStoredEntries: boolean;
@@ -25,7 +25,7 @@ export interface RestorePlan {
   preferences: Preferences;
 }
 
-export function countRecords(records: BackupRecords): number {
+function countRecords(records: BackupRecords): number {
   return RECORD_KINDS.reduce((count, kind) => count + records[kind].length, 0);
 }
 

@@ -2,7 +2,7 @@ import { createFakePickedFile } from '@dev/stand-ins/fake-file-storage';
 import { buildBackup, FOUR_MONTHS_JSON, PDF_BYTES } from '@dev/testing/backups';
 import { buildCheckIn, buildCompression, buildFlare, buildReminder } from '@dev/testing/records';
 import { createDateFormatter } from '../format/date-formatter';
-import { describeBackupProblem } from './backup-error';
+import { describeBackupProblem } from './describe-problem';
 import { readBackup } from './read-backup';
 
 const formatter = createDateFormatter({

@@ -34,8 +34,9 @@ const headerSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT) });
 
 /** Tells a broken backup from another kind of file, by the printable ASCII at the start of `bytes`. */
 function hasBackupSignature(bytes: Uint8Array): boolean {
-  const head = String.fromCharCode(...bytes.subarray(0, SIGNATURE_BYTE_COUNT)).replace(/[^!-~]/g, '');
-  return SIGNATURE_PATTERN.test(head) || EXPORT_PREFIX.startsWith(head);
+  const leadingText = String.fromCharCode(...bytes.subarray(0, SIGNATURE_BYTE_COUNT)).replace(/[^!-~]/g, '');
+  // The second condition matches an export that is empty, or truncated within its first key.
+  return SIGNATURE_PATTERN.test(leadingText) || EXPORT_PREFIX.startsWith(leadingText);
 }
 
 function parseJson(bytes: Uint8Array): unknown {
@@ -66,7 +67,7 @@ function checkSize(sizeBytes: number): void {
   if (sizeBytes > MAX_BACKUP_BYTES) throw new BackupError({ reason: 'tooLarge' });
 }
 
-/** Validates the whole of `file`, or throws a `BackupError`. A file over the size limit is not read. */
+/** Validates the whole of `file`, or throws a `BackupError`. It is not read if `sizeBytes` is over the limit. */
 export async function readBackup(file: BackupFile): Promise<Backup> {
   checkSize(file.sizeBytes ?? 0);
   const bytes = await file.readBytes();

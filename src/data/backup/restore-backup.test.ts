@@ -19,7 +19,7 @@ import { isPlanEmpty } from './plan-restore';
 import { readBackup } from './read-backup';
 import { restoreBackup } from './restore-backup';
 
-async function restoreInto(database: Database, overrides: Partial<Backup>, timeZone = NOW.timeZone) {
+async function restoreRecords(database: Database, overrides: Partial<Backup>, timeZone = NOW.timeZone) {
   const plan = await database.write((sql) => restoreBackup(sql, buildBackup(overrides), timeZone));
   return { plan, data: await readAllData(database) };
 }
@@ -28,7 +28,7 @@ function indexById(records: { id: string }[]) {
   return Object.fromEntries(records.map((record) => [record.id, record]));
 }
 
-function readFourMonths() {
+function readFourMonthBackup() {
   return readBackup(createFakePickedFile(FOUR_MONTHS_JSON));
 }
 
@@ -37,7 +37,7 @@ test.each(['symptomEntries', 'flares', 'careEntries'] as const)(
   async (kind) => {
     const fileRecords = JSON.parse(FOUR_MONTHS_JSON)[kind];
 
-    const { data } = await restoreInto(await openTestDatabase(), await readFourMonths());
+    const { data } = await restoreRecords(await openTestDatabase(), await readFourMonthBackup());
 
     expect(data[kind]).toHaveLength(fileRecords.length);
     expect(indexById(data[kind])).toMatchObject(indexById(fileRecords));
@@ -46,9 +46,9 @@ test.each(['symptomEntries', 'flares', 'careEntries'] as const)(
 
 test('restoring twice changes nothing', async () => {
   const database = await openTestDatabase();
-  const first = await restoreInto(database, await readFourMonths());
+  const first = await restoreRecords(database, await readFourMonthBackup());
 
-  const second = await restoreInto(database, await readFourMonths());
+  const second = await restoreRecords(database, await readFourMonthBackup());
 
   expect(second.data).toEqual(first.data);
   expect(isPlanEmpty(second.plan)).toBe(true);
@@ -64,7 +64,7 @@ test.each([
 ] as const)('on the same id in %s, the stored record stays', async (kind, storedRecord, backupRecord) => {
   const database = await openTestDatabase({ [kind]: [storedRecord] });
 
-  const { data } = await restoreInto(database, { [kind]: [backupRecord] });
+  const { data } = await restoreRecords(database, { [kind]: [backupRecord] });
 
   expect(data[kind]).toEqual([storedRecord]);
 });
@@ -73,14 +73,16 @@ test('on the same day, the stored check-in stays', async () => {
   const storedCheckIn = buildCheckIn({ pain: 2 });
   const database = await openTestDatabase({ symptomEntries: [storedCheckIn] });
 
-  const { plan, data } = await restoreInto(database, { symptomEntries: [buildCheckIn({ pain: 9 })] });
+  const { plan, data } = await restoreRecords(database, { symptomEntries: [buildCheckIn({ pain: 9 })] });
 
   expect(data.symptomEntries).toEqual([storedCheckIn]);
   expect(plan.duplicateCount).toBe(1);
 });
 
 test('a check-in in the future is restored', async () => {
-  const { data } = await restoreInto(await openTestDatabase(), { symptomEntries: [buildCheckIn({ date: TOMORROW })] });
+  const { data } = await restoreRecords(await openTestDatabase(), {
+    symptomEntries: [buildCheckIn({ date: TOMORROW })],
+  });
 
   expect(data.symptomEntries).toMatchObject([{ date: TOMORROW }]);
 });
@@ -95,7 +97,7 @@ test.each([
     const activeFlare = buildFlare();
     const database = await openTestDatabase({ flares: [activeFlare] });
 
-    const { data } = await restoreInto(database, { flares: [buildFlare({ startDate })] }, timeZone);
+    const { data } = await restoreRecords(database, { flares: [buildFlare({ startDate })] }, timeZone);
 
     expect(data.flares).toMatchObject([{ startDate, endDate }, activeFlare]);
   },
@@ -104,7 +106,7 @@ test.each([
 test('of two active flares in one backup, the later one stays active', async () => {
   const flares = [buildFlare({ startDate: '2027-01-01' }), buildFlare({ startDate: '2027-01-04' })];
 
-  const { data } = await restoreInto(await openTestDatabase(), { flares });
+  const { data } = await restoreRecords(await openTestDatabase(), { flares });
 
   expect(data.flares.map((flare) => flare.endDate)).toEqual(['2027-01-05', null]);
 });
@@ -113,7 +115,7 @@ test('compression that would break the daily cap is skipped and counted', async 
   const database = await openTestDatabase({ careEntries: [buildCompression({ hoursWorn: 20 })] });
   const careEntries = [5, 4, 0.5].map((hoursWorn) => buildCompression({ hoursWorn }));
 
-  const { plan, data } = await restoreInto(database, { careEntries });
+  const { plan, data } = await restoreRecords(database, { careEntries });
 
   expect(data.careEntries.map((entry) => entry.hoursWorn)).toEqual([20, 4]);
   expect(plan.overCapCount).toBe(2);
@@ -122,7 +124,7 @@ test('compression that would break the daily cap is skipped and counted', async 
 test('reminders beyond the limit of 64 notifications are all restored', async () => {
   const reminders = Array.from({ length: 20 }, () => buildReminder({ weekdays: [1, 2, 3, 4, 5] }));
 
-  const { data } = await restoreInto(await openTestDatabase(), { reminders });
+  const { data } = await restoreRecords(await openTestDatabase(), { reminders });
 
   expect(data.reminders).toEqual(reminders);
 });
@@ -133,7 +135,7 @@ test.each([
 ])('the wear timer of the backup is skipped when %s', async (_name, records) => {
   const timer = buildWearTimer();
 
-  const { plan, data } = await restoreInto(await openTestDatabase(records), { wearTimers: [timer] });
+  const { plan, data } = await restoreRecords(await openTestDatabase(records), { wearTimers: [timer] });
 
   expect(data.wearTimers).not.toContainEqual(timer);
   expect(plan.hasSkippedWearTimer).toBe(true);
@@ -142,7 +144,7 @@ test.each([
 test('preferences apply on a phone with no entries', async () => {
   const preferences = { status: 'suspected', hoursFormat: 'hoursAndMinutes', spokenCues: false } as const;
 
-  const { data } = await restoreInto(await openTestDatabase(), { preferences });
+  const { data } = await restoreRecords(await openTestDatabase(), { preferences });
 
   expect(data.preferences).toEqual(preferences);
 });
@@ -151,7 +153,7 @@ test('a phone with an entry keeps its settings', async () => {
   const database = await openTestDatabase({ careEntries: [buildCareEntry()] });
   const settings = await database.read(getSettings);
 
-  await restoreInto(database, { preferences: { status: 'suspected' } });
+  await restoreRecords(database, { preferences: { status: 'suspected' } });
 
   expect(await database.read(getSettings)).toEqual(settings);
 });
@@ -160,7 +162,7 @@ test('a backup without a status keeps the chosen one', async () => {
   const database = await openTestDatabase();
   await database.write((sql) => updateSettings(sql, { status: 'diagnosed' }));
 
-  const { data } = await restoreInto(database, { preferences: { status: null } });
+  const { data } = await restoreRecords(database, { preferences: { status: null } });
 
   expect(data.preferences.status).toBe('diagnosed');
 });
@@ -168,7 +170,7 @@ test('a backup without a status keeps the chosen one', async () => {
 test('on a phone with no entries, the backup counts as the last export', async () => {
   const database = await openTestDatabase();
 
-  await restoreInto(database, await readFourMonths());
+  await restoreRecords(database, await readFourMonthBackup());
 
   expect(await database.read(getSettings)).toMatchObject({ lastExportedAt: '2026-12-20T20:00:00.000Z' });
 });
@@ -181,7 +183,7 @@ test('a failure halfway through a restore changes nothing', async () => {
       WHEN (SELECT count(*) FROM care_entries) = 77 BEGIN SELECT RAISE(FAIL, 'disk is full'); END`),
   );
 
-  await expect(restoreInto(database, await readFourMonths())).rejects.toThrow('disk is full');
+  await expect(restoreRecords(database, await readFourMonthBackup())).rejects.toThrow('disk is full');
 
   expect(await readAllData(database)).toEqual(dataBefore);
 });

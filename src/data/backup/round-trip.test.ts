@@ -13,9 +13,9 @@ import { deleteAllRecords } from './delete-all-records';
 import { readBackup } from './read-backup';
 import { restoreBackup } from './restore-backup';
 
-const PARAMETERS = { seed: 20270112, numRuns: 100 };
+const PROPERTY_PARAMETERS = { seed: 20270112, numRuns: 100 };
 
-async function openDatabaseWith(data: Backup) {
+async function openPopulatedDatabase(data: Backup) {
   const database = await openTestDatabase(data);
   await database.write(async (sql) => {
     await upsertRecords(sql, BACKUP_TABLES.reportConfigs, data.reportConfigs);
@@ -33,7 +33,7 @@ async function restoreJson(database: Database, json: string) {
 test('export, delete all and restore return equal records and preferences', () =>
   fc.assert(
     fc.asyncProperty(consistentBackupArbitrary, async (data) => {
-      const database = await openDatabaseWith(data);
+      const database = await openPopulatedDatabase(data);
       const json = JSON.stringify(await readAllData(database));
       await database.write(deleteAllRecords);
 
@@ -42,20 +42,20 @@ test('export, delete all and restore return equal records and preferences', () =
       for (const kind of RECORD_KINDS) expect(new Set<object>(restored[kind])).toEqual(new Set<object>(data[kind]));
       expect(restored.preferences).toEqual(data.preferences);
     }),
-    PARAMETERS,
+    PROPERTY_PARAMETERS,
   ));
 
 test('a backup with any conflicts keeps every stored record, and a second restore changes nothing', () =>
   fc.assert(
     fc.asyncProperty(consistentBackupArbitrary, conflictingBackupArbitrary, async (stored, backup) => {
-      const database = await openDatabaseWith(stored);
+      const database = await openPopulatedDatabase(stored);
 
       const merged = await restoreJson(database, JSON.stringify(backup));
 
       for (const kind of RECORD_KINDS) expect(merged[kind]).toEqual(expect.arrayContaining<object>(stored[kind]));
       expect(await restoreJson(database, JSON.stringify(backup))).toEqual(merged);
     }),
-    PARAMETERS,
+    PROPERTY_PARAMETERS,
   ));
 
 test('every table is in the backup, or is known to hold nothing that the user made', async () => {

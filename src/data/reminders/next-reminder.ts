@@ -1,4 +1,4 @@
-import { ISO_WEEKDAYS } from '@/constants/reminders';
+import { DAYS_PER_WEEK } from '@/constants/units';
 import type { ReminderType } from '@/constants/vocabulary';
 import { addDays, getIsoWeekday, type Day } from '../dates/days';
 import { getTime, joinDayAndTime, type LocalDateTime, type Now } from '../dates/local-time';
@@ -13,8 +13,7 @@ function getNextFiringDay({ trigger, time }: PlannedNotification, now: Now): Day
   if (trigger.type === 'date') return trigger.day;
   const earliestDay = time > getTime(now.localDateTime) ? now.today : addDays(now.today, 1);
   if (trigger.type === 'daily') return earliestDay;
-  const weekLength = ISO_WEEKDAYS.length;
-  return addDays(earliestDay, (trigger.weekday - getIsoWeekday(earliestDay) + weekLength) % weekLength);
+  return addDays(earliestDay, (trigger.weekday - getIsoWeekday(earliestDay) + DAYS_PER_WEEK) % DAYS_PER_WEEK);
 }
 
 export function getNextReminder(notifications: readonly PlannedNotification[], now: Now): NextReminder | null {

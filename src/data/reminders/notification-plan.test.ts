@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createFakeClock } from '@dev/stand-ins/fake-clock';
 import { buildReminder, NOW, TODAY, TOMORROW } from '@dev/testing/records';
+import { buildWeeklyReminders } from '@dev/testing/reminders';
 import { ISO_WEEKDAYS, MAX_NOTIFICATION_COUNT } from '@/constants/reminders';
 import { REMINDER_TYPES } from '@/constants/vocabulary';
 import { addDays } from '../dates/days';
@@ -12,12 +13,6 @@ const APPOINTMENT_REMINDER = buildReminder({ type: 'appointment_prep', time: '19
 
 function listTriggers(reminders: Reminder[], appointmentDays: string[] = [], now = NOW) {
   return planNotifications({ reminders, appointmentDays }, now).notifications.map(({ trigger }) => trigger);
-}
-
-function buildSixDayReminders(count: number) {
-  return Array.from({ length: count }, (_, index) =>
-    buildReminder({ time: `08:${10 + index}`, weekdays: [1, 2, 3, 4, 5, 6] }),
-  );
 }
 
 test('plans one weekly notification for each weekday', () => {
@@ -64,7 +59,7 @@ describe('appointment reminder', () => {
 
 describe('limit', () => {
   test('a reminder that does not fit is skipped whole', () => {
-    const reminders = buildSixDayReminders(11);
+    const reminders = buildWeeklyReminders(11, [1, 2, 3, 4, 5, 6]);
     const plan = planNotifications({ reminders, appointmentDays: [] }, NOW);
     expect(plan.notifications).toHaveLength(60);
     expect(plan.skippedReminderIds).toEqual([reminders[10].id]);
@@ -72,7 +67,10 @@ describe('limit', () => {
 
   test('the earliest appointments take the remaining capacity', () => {
     const appointmentDays = Array.from({ length: 20 }, (_, index) => addDays('2027-02-02', index));
-    const triggers = listTriggers([APPOINTMENT_REMINDER, ...buildSixDayReminders(10)], appointmentDays);
+    const triggers = listTriggers(
+      [APPOINTMENT_REMINDER, ...buildWeeklyReminders(10, [1, 2, 3, 4, 5, 6])],
+      appointmentDays,
+    );
     expect(triggers.flatMap((trigger) => (trigger.type === 'date' ? trigger.day : []))).toEqual([
       '2027-02-01',
       '2027-02-02',

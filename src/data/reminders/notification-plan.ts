@@ -1,4 +1,5 @@
-import { ISO_WEEKDAYS, MAX_NOTIFICATION_COUNT } from '@/constants/reminders';
+import { MAX_NOTIFICATION_COUNT } from '@/constants/reminders';
+import { DAYS_PER_WEEK } from '@/constants/units';
 import type { ReminderType } from '@/constants/vocabulary';
 import { addDays, type Day } from '../dates/days';
 import { joinDayAndTime, toInstant, type Now, type Time } from '../dates/local-time';
@@ -37,8 +38,7 @@ function createNotification({ type, time }: Reminder, trigger: NotificationTrigg
 }
 
 function listRepeatingNotifications(reminder: Reminder): PlannedNotification[] {
-  if (reminder.weekdays.length === ISO_WEEKDAYS.length)
-    return [createNotification(reminder, { type: 'daily' }, 'daily')];
+  if (reminder.weekdays.length === DAYS_PER_WEEK) return [createNotification(reminder, { type: 'daily' }, 'daily')];
   return reminder.weekdays.map((weekday) =>
     createNotification(reminder, { type: 'weekly', weekday }, `weekday-${weekday}`),
   );
@@ -65,11 +65,11 @@ export function planNotifications({ reminders, appointmentDays }: ReminderSource
   const skippedReminderIds: string[] = [];
   let reservedCount = 0;
   for (const reminder of reminders.filter(({ enabled }) => enabled)) {
-    const count = countReservedNotifications(reminder);
-    if (reservedCount + count > MAX_NOTIFICATION_COUNT) {
+    const requiredCount = countReservedNotifications(reminder);
+    if (reservedCount + requiredCount > MAX_NOTIFICATION_COUNT) {
       skippedReminderIds.push(reminder.id);
     } else {
-      reservedCount += count;
+      reservedCount += requiredCount;
       plannedReminders.push(reminder);
     }
   }

@@ -12,7 +12,7 @@ const formatter = createDateFormatter({
   uses24HourClock: true,
 });
 
-function describeNext(reminders: Reminder[], appointmentDays: string[] = []) {
+function describeNextFiring(reminders: Reminder[], appointmentDays: string[] = []) {
   const nextReminder = getNextReminder(planNotifications({ reminders, appointmentDays }, NOW).notifications, NOW);
   return nextReminder && describeNextReminder(nextReminder, TODAY, formatter);
 }
@@ -36,15 +36,17 @@ describe('next reminder on a Tuesday at 09:41', () => {
     ['20:00', [1, 7], /Sunday, 20:00$/],
     ['08:00', [2], /Tue,? 19 Jan, 08:00$/],
   ])('a reminder at %s on weekdays %j matches %s', (time, weekdays, expected) => {
-    expect(describeNext([buildReminder({ time, weekdays })])).toMatch(expected);
+    expect(describeNextFiring([buildReminder({ time, weekdays })])).toMatch(expected);
   });
 
   test('is the earliest of all reminders', () => {
     const appointmentReminder = buildReminder({ type: 'appointment_prep', time: '19:00', weekdays: [] });
-    expect(describeNext([buildReminder(), appointmentReminder], ['2027-01-14'])).toBe('Appointment · tomorrow, 19:00');
+    expect(describeNextFiring([buildReminder(), appointmentReminder], ['2027-01-14'])).toBe(
+      'Appointment · tomorrow, 19:00',
+    );
   });
 
   test('is null for an appointment reminder without appointments', () => {
-    expect(describeNext([buildReminder({ type: 'appointment_prep', weekdays: [] })])).toBeNull();
+    expect(describeNextFiring([buildReminder({ type: 'appointment_prep', weekdays: [] })])).toBeNull();
   });
 });

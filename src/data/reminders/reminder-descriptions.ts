@@ -1,7 +1,8 @@
 import { ISO_WEEKDAYS, REMINDER_TYPE_LABELS } from '@/constants/reminders';
-import { addDays, getDayDifference, type Day } from '../dates/days';
+import { addDays, type Day } from '../dates/days';
 import { getDay, getTime } from '../dates/local-time';
 import type { DateFormatter } from '../format/date-formatter';
+import { describeUpcomingDay } from '../format/upcoming-day';
 import type { NextReminder } from './next-reminder';
 import type { Reminder } from './reminder';
 
@@ -43,15 +44,9 @@ export function describeReminder(reminder: Reminder, namedWeekdays: readonly Nam
   return `${REMINDER_TYPE_LABELS[reminder.type]} · ${describeDays(reminder, namedWeekdays)}`;
 }
 
-function describeFiringDay(day: Day, today: Day, formatter: DateFormatter): string {
-  const dayDifference = getDayDifference(today, day);
-  if (dayDifference === 0) return 'today';
-  if (dayDifference === 1) return 'tomorrow';
-  return dayDifference < ISO_WEEKDAYS.length ? formatter.formatWeekday(day) : formatter.formatShortDay(day);
-}
-
 /** Elevation · today, 18:00 */
 export function describeNextReminder({ type, firesAt }: NextReminder, today: Day, formatter: DateFormatter): string {
-  const dayLabel = describeFiringDay(getDay(firesAt), today, formatter);
+  const { formatWeekday, formatShortDay } = formatter;
+  const dayLabel = describeUpcomingDay(getDay(firesAt), today, { formatWeekday, formatDate: formatShortDay });
   return `${REMINDER_TYPE_LABELS[type]} · ${dayLabel}, ${formatter.formatTime(getTime(firesAt))}`;
 }

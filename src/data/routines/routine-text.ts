@@ -1,9 +1,8 @@
 import { AFTER_LYING_MESSAGE, POSITION_GUIDES, STEP_SIDE_LABELS, type RoutinePosition } from '@/constants/routines';
+import { BYTES_PER_MEGABYTE } from '@/constants/units';
 import { formatDecimal } from '../format/numbers';
 import type { Routine, RoutineStep } from './routine';
 import type { TimelinePoint } from './timeline';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** A routine is labelled by the first of these positions that it uses. */
 const POSITION_PRECEDENCE: readonly RoutinePosition[] = ['standing', 'elevated', 'supine'];

@@ -1,6 +1,6 @@
 import { isEntitlementValid } from './entitlement';
 
-const ACTIVE = { active: true, checkedAt: '2027-01-12T09:41:00.000Z' };
+const ACTIVE_ENTITLEMENT = { active: true, checkedAt: '2027-01-12T09:41:00.000Z' };
 
 test.each([
   ['at the time of the check', '2027-01-12T09:41:00.000Z', true],
@@ -8,13 +8,15 @@ test.each([
   ['one millisecond later', '2027-01-19T09:41:00.001Z', false],
   ['before the check', '2027-01-12T09:40:59.999Z', false],
 ])('an active entitlement %s (%s) is valid: %s', (_description, now, expected) => {
-  expect(isEntitlementValid(ACTIVE, new Date(now))).toBe(expected);
+  expect(isEntitlementValid(ACTIVE_ENTITLEMENT, new Date(now))).toBe(expected);
 });
 
 test('an inactive entitlement is not valid', () => {
-  expect(isEntitlementValid({ ...ACTIVE, active: false }, new Date(ACTIVE.checkedAt))).toBe(false);
+  expect(isEntitlementValid({ ...ACTIVE_ENTITLEMENT, active: false }, new Date(ACTIVE_ENTITLEMENT.checkedAt))).toBe(
+    false,
+  );
 });
 
 test('a missing entitlement is not valid', () => {
-  expect(isEntitlementValid(null, new Date(ACTIVE.checkedAt))).toBe(false);
+  expect(isEntitlementValid(null, new Date(ACTIVE_ENTITLEMENT.checkedAt))).toBe(false);
 });

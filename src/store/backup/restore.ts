@@ -21,7 +21,7 @@ const RESTORE_FAILED_MESSAGE =
 /** `merge` adds to the open database. `replace` is for a database that will not open, and archives it. */
 export type RestoreMode = 'merge' | 'replace';
 
-export type RestoreStep =
+type RestoreStep =
   | { name: 'choose' }
   | { name: 'refused'; problem: BackupProblem }
   | { name: 'preview'; backup: Backup; plan: RestorePlan };
@@ -65,7 +65,7 @@ export function useRestoreFlow(mode: RestoreMode, onRestored: () => void): Resto
     } else {
       await replaceDatabase(async (sql) => {
         await restoreBackup(sql, backup, clock.getTimeZone());
-        // Without this, the new database would look like a new installation, which turns app lock off.
+        // The archived database held one copy of the lock flag, and secure storage can lose the other.
         await updateSettings(sql, { appLock: isLockEnabled });
       });
     }

@@ -21,7 +21,7 @@ interface NotificationState {
 }
 
 const useNotificationStore = defineStore<NotificationState>(({ notifier, clock, crashReporter }) => (set) => {
-  const reconcile = createNotificationReconciler({
+  const reconcileSchedule = createNotificationReconciler({
     notifier,
     clock,
     onPermissionStatus: (permissionStatus) => set({ permissionStatus }),
@@ -31,7 +31,7 @@ const useNotificationStore = defineStore<NotificationState>(({ notifier, clock, 
     hasFailed: false,
     async reconcileNotifications(database, cause) {
       try {
-        await reconcile(database, cause);
+        await reconcileSchedule(database, cause);
         set({ hasFailed: false });
       } catch (error) {
         crashReporter.reportError(error);

@@ -7,7 +7,7 @@ import { useOnForeground } from '../app-lifecycle';
 import { useServices } from '../services';
 import { useWrite } from '../writes';
 
-const CATALOG_QUERY_KEY = ['routine-catalog'];
+const CATALOG_QUERY_KEY = ['routineCatalog'];
 
 export interface RemoteCatalog {
   /** The last reply of this launch. */

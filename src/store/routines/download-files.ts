@@ -1,6 +1,6 @@
 import type { DownloadStorage } from '@/api/device/download-storage';
-import { NETWORK_TIMEOUT_MS } from '@/constants/routines';
 import type { RoutineDownload } from '@/data/routines/routine-repository';
+import { createStallTimer } from './stall-timer';
 
 export type TransferResult = 'completed' | 'aborted' | 'failed';
 
@@ -16,25 +16,20 @@ export async function downloadRoutineFiles(
   { routine, videoFileName, thumbnailFileName }: RoutineDownload,
   { controller, onProgress }: TransferOptions,
 ): Promise<TransferResult> {
-  let stallTimeout: ReturnType<typeof setTimeout> | undefined;
   let hasStalled = false;
-
-  function restartStallTimeout(): void {
-    clearTimeout(stallTimeout);
-    stallTimeout = setTimeout(() => {
-      hasStalled = true;
-      controller.abort();
-    }, NETWORK_TIMEOUT_MS);
-  }
+  const stallTimer = createStallTimer(() => {
+    hasStalled = true;
+    controller.abort();
+  });
 
   function downloadFile(url: string, fileName: string, onBytes?: (bytes: number) => void): Promise<number | null> {
-    restartStallTimeout();
+    stallTimer.restart();
     return storage.downloadFile({
       url,
       fileName,
       signal: controller.signal,
       onProgress(receivedBytes) {
-        restartStallTimeout();
+        stallTimer.restart();
         onBytes?.(receivedBytes);
       },
     });
@@ -54,6 +49,6 @@ export async function downloadRoutineFiles(
     // A network error is expected on a phone, so it is not reported as a crash.
     return 'failed';
   } finally {
-    clearTimeout(stallTimeout);
+    stallTimer.stop();
   }
 }

@@ -1,80 +1,13 @@
 import { useCallback } from 'react';
-import type { Database } from '@/data/database/database';
 import type { Routine } from '@/data/routines/routine';
-import { deleteDownload, listDownloadFileNames, listDownloads, saveDownload } from '@/data/routines/routine-repository';
+import { deleteDownload } from '@/data/routines/routine-repository';
 import { formatFileSize } from '@/data/routines/routine-text';
 import { SAVE_FAILED_MESSAGE, useAction, type Action } from '../actions';
 import { useConfirm } from '../confirmation';
 import { useDatabase } from '../database';
-import { defineStore } from '../define-store';
 import { useServices } from '../services';
 import { useShowToast } from '../toast';
-import { downloadRoutineFiles, type TransferResult } from './download-files';
-
-type DownloadResult = TransferResult | 'insufficientSpace';
-
-/** Holds only the downloads in progress. A finished download is a row in the database. */
-interface DownloadState {
-  percentById: Record<string, number | undefined>;
-  /** Rejects if the database write fails. */
-  downloadRoutine: (database: Database, routine: Routine) => Promise<DownloadResult>;
-  cancelDownload: (routineId: string) => void;
-  deleteOrphanFiles: (database: Database) => Promise<void>;
-}
-
-const useDownloadStore = defineStore<DownloadState>(({ downloadStorage, generateId, crashReporter }) => (set) => {
-  const activeDownloads = new Map<string, { controller: AbortController; fileNames: string[] }>();
-
-  function setPercent(routineId: string, percent: number | undefined): void {
-    set(({ percentById }) => ({ percentById: { ...percentById, [routineId]: percent } }));
-  }
-
-  async function deleteFiles(fileNames: string[]): Promise<void> {
-    await Promise.all(fileNames.map((name) => downloadStorage.deleteFile(name))).catch(crashReporter.reportError);
-  }
-
-  return {
-    percentById: {},
-    async downloadRoutine(database, routine) {
-      const { id } = routine;
-      if (activeDownloads.has(id)) return 'aborted';
-      if (downloadStorage.getAvailableBytes() <= routine.sizeBytes) return 'insufficientSpace';
-
-      // Each attempt has new file names, and its row is written last, so no row refers to a partial file.
-      const fileStem = generateId();
-      const download = { id, routine, videoFileName: `${fileStem}.mp4`, thumbnailFileName: `${fileStem}.jpg` };
-      const fileNames = listDownloadFileNames(download);
-      const controller = new AbortController();
-      activeDownloads.set(id, { controller, fileNames });
-      setPercent(id, 0);
-      let isSaved = false;
-      try {
-        const onProgress = (percent: number): void => setPercent(id, percent);
-        const result = await downloadRoutineFiles(downloadStorage, download, { controller, onProgress });
-        if (result === 'completed') {
-          await database.write((sql) => saveDownload(sql, download));
-          isSaved = true;
-        }
-        return result;
-      } finally {
-        if (!isSaved) await deleteFiles(fileNames);
-        activeDownloads.delete(id);
-        setPercent(id, undefined);
-      }
-    },
-    cancelDownload: (routineId) => activeDownloads.get(routineId)?.controller.abort(),
-    // The whole task holds the database's queue, so no download is saved between the read and the deletion.
-    deleteOrphanFiles: (database) =>
-      database.read(async (sql) => {
-        const storedFileNames = await downloadStorage.listFileNames();
-        const referencedFileNames = new Set([
-          ...[...activeDownloads.values()].flatMap(({ fileNames }) => fileNames),
-          ...(await listDownloads(sql)).flatMap(listDownloadFileNames),
-        ]);
-        await deleteFiles(storedFileNames.filter((name) => !referencedFileNames.has(name)));
-      }),
-  };
-});
+import { useDownloadStore, type DownloadResult } from './download-store';
 
 /** Returns a function that deletes the files of removed, replaced and interrupted downloads. */
 export function useDeleteOrphanFiles(): () => void {
@@ -95,7 +28,7 @@ export function useDownloadPercent(routineId: string): number | undefined {
 interface DownloadActions {
   startDownload: () => void;
   cancelDownload: () => void;
-  removeDownload: Action<[]>;
+  removal: Action<[]>;
 }
 
 /** A download continues after the component that started it unmounts. */
@@ -129,7 +62,7 @@ export function useDownloadActions(routine: Routine): DownloadActions {
     });
   }
 
-  const removeDownload = useAction(async () => {
+  const removal = useAction(async () => {
     const isConfirmed = await confirm({
       title: 'Remove this download?',
       message: `You’ll need a connection to play “${routine.title}”.`,
@@ -142,5 +75,5 @@ export function useDownloadActions(routine: Routine): DownloadActions {
     deleteOrphanFiles();
   }, 'The download wasn’t removed. Please try again.');
 
-  return { startDownload, cancelDownload: () => cancelDownload(routine.id), removeDownload };
+  return { startDownload, cancelDownload: () => cancelDownload(routine.id), removal };
 }

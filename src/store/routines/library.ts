@@ -1,11 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { DownloadStorage } from '@/api/device/download-storage';
 import type { Sql } from '@/data/database/database';
-import type { RoutineMedia } from '@/data/routines/library';
+import { buildLibrary, type LibraryItem, type RoutineMedia } from '@/data/routines/library';
 import type { Routine } from '@/data/routines/routine';
 import { listCachedRoutines, listDownloads } from '@/data/routines/routine-repository';
 import { useDatabaseQuery } from '../queries';
 import { useServices } from '../services';
+import type { RemoteCatalog } from './catalog';
 
 export interface StoredRoutines {
   cachedRoutines: Routine[];
@@ -25,8 +26,13 @@ async function listDownloadedMedia(sql: Sql, downloadStorage: DownloadStorage): 
 
 export function useStoredRoutines(): UseQueryResult<StoredRoutines> {
   const { downloadStorage } = useServices();
-  return useDatabaseQuery(['stored-routines'], async (sql) => ({
+  return useDatabaseQuery(['storedRoutines'], async (sql) => ({
     cachedRoutines: await listCachedRoutines(sql),
     downloads: await listDownloadedMedia(sql, downloadStorage),
   }));
+}
+
+/** The cached catalog applies until the server has replied. */
+export function listLibraryItems(catalog: RemoteCatalog, stored: StoredRoutines): LibraryItem[] {
+  return buildLibrary(catalog.routines ?? stored.cachedRoutines, stored.downloads);
 }

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { VideoEvent, VideoPlayer } from '@/api/device/video-player';
-import { NETWORK_TIMEOUT_MS } from '@/constants/routines';
 import type { RoutineMedia } from '@/data/routines/library';
 import { getTimelinePoint } from '@/data/routines/timeline';
+import { createStallTimer } from './stall-timer';
 
 /** After a seek, a time update further than this beyond the target is from before the seek. */
 const SEEK_TOLERANCE_SEC = 3;
@@ -29,21 +29,21 @@ export function createPlaybackStore(
   createVideoPlayer: () => VideoPlayer,
 ): StoreApi<PlaybackState> {
   return createStore<PlaybackState>((set, get) => {
-    let stallTimeout: ReturnType<typeof setTimeout> | undefined;
+    // The native players have no timeout of their own, and can buffer forever without an error.
+    const stallTimer = createStallTimer(() => endPlayback('failed'));
     let isSeeking = false;
 
     function isActive(): boolean {
       return get().status === 'loading' || get().status === 'ready';
     }
 
-    // The native players have no timeout of their own, and can buffer forever without an error.
-    function restartStallTimeout(): void {
-      clearTimeout(stallTimeout);
-      if (isActive() && !get().isPaused) stallTimeout = setTimeout(() => endPlayback('failed'), NETWORK_TIMEOUT_MS);
+    function resetStallTimer(): void {
+      if (isActive() && !get().isPaused) stallTimer.restart();
+      else stallTimer.stop();
     }
 
     function endPlayback(status: 'failed' | 'ended'): void {
-      clearTimeout(stallTimeout);
+      stallTimer.stop();
       get().player?.pause();
       set({ status, isBuffering: false });
     }
@@ -64,7 +64,7 @@ export function createPlaybackStore(
       if (!isFirstEvent) return;
       if (get().positionSec > 0) seekPlayer();
       if (!get().isPaused) get().player?.play();
-      restartStallTimeout();
+      resetStallTimer();
     }
 
     function handleTimeUpdate(positionSec: number): void {
@@ -72,7 +72,7 @@ export function createPlaybackStore(
       if (advanceSec <= 0 || (isSeeking && advanceSec > SEEK_TOLERANCE_SEC)) return;
       isSeeking = false;
       set({ positionSec, playedSec: get().playedSec + advanceSec, isBuffering: false });
-      restartStallTimeout();
+      resetStallTimer();
     }
 
     function handleEvent(event: VideoEvent): void {
@@ -98,22 +98,22 @@ export function createPlaybackStore(
         const player = createVideoPlayer();
         player.loadSource(videoUri, handleEvent);
         set({ player, status: 'loading', isPaused: false });
-        restartStallTimeout();
+        resetStallTimer();
       },
       releaseVideo() {
-        clearTimeout(stallTimeout);
+        stallTimer.stop();
         get().player?.release();
         set({ player: null });
       },
       pausePlayback() {
-        clearTimeout(stallTimeout);
+        stallTimer.stop();
         getReadyPlayer()?.pause();
         set({ isPaused: true });
       },
       resumePlayback() {
         getReadyPlayer()?.play();
         set({ isPaused: false });
-        restartStallTimeout();
+        resetStallTimer();
       },
       skipSteps(offset) {
         const { stepIndex } = getTimelinePoint(routine, get().positionSec);
@@ -121,7 +121,7 @@ export function createPlaybackStore(
         if (!step) return;
         set({ positionSec: step.startSec });
         seekPlayer();
-        restartStallTimeout();
+        resetStallTimer();
       },
     };
   });

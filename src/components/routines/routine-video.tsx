@@ -4,22 +4,22 @@ import { VIDEO_ASPECT_RATIO } from '@/constants/routines';
 import { RADII, SPACING } from '@/constants/theme';
 import type { PlaybackState } from '@/store/routines/playback-store';
 import { createThemedStyles, useColors } from '../ui/theme';
-import { MediaFrame, Picture, Thumbnail } from './media-frame';
+import { MediaFrame, Thumbnail, Viewport } from './media-frame';
 
 /** The height that the header, cue and controls need. On a short phone the video shrinks to leave it. */
 const RESERVED_HEIGHT = 460;
 const MIN_VIDEO_HEIGHT = 160;
 
-export function VideoStage({ playback, thumbnailUri }: { playback: PlaybackState; thumbnailUri: string }): ReactNode {
+export function RoutineVideo({ playback, thumbnailUri }: { playback: PlaybackState; thumbnailUri: string }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { height, fontScale } = useWindowDimensions();
   const maxWidth = Math.max(MIN_VIDEO_HEIGHT, height - RESERVED_HEIGHT * fontScale) * VIDEO_ASPECT_RATIO;
   const { player, status, isBuffering, isPaused } = playback;
   return (
-    <View style={[styles.stage, { maxWidth }]}>
+    <View style={[styles.container, { maxWidth }]}>
       <MediaFrame>
-        <Picture>
+        <Viewport>
           <View aria-hidden style={StyleSheet.absoluteFill}>
             {player && <player.View />}
           </View>
@@ -29,13 +29,13 @@ export function VideoStage({ playback, thumbnailUri }: { playback: PlaybackState
               <ActivityIndicator aria-label="Loading video" color={colors.primary} />
             </View>
           )}
-        </Picture>
+        </Viewport>
       </MediaFrame>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  stage: { width: '100%', alignSelf: 'center' },
+  container: { width: '100%', alignSelf: 'center' },
   spinner: { padding: SPACING.md, borderRadius: RADII.full, backgroundColor: colors.surface },
 }));
