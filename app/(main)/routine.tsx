@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CatalogFallback } from '@/components/routines/catalog-states';
 import { RoutineFlow } from '@/components/routines/routine-flow';
-import { PlusGate } from '@/components/subscription/plus-gate';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
@@ -19,13 +18,7 @@ export default function RoutineScreen(): ReactNode {
   const items = stored ? listLibraryItems(catalog, stored) : [];
   const item = items.find(({ routine }) => routine.id === id);
 
-  if (item) {
-    return (
-      <PlusGate isRequired={item.routine.premium}>
-        <RoutineFlow key={id} item={item} catalog={catalog} />
-      </PlusGate>
-    );
-  }
+  if (item) return <RoutineFlow key={id} item={item} catalog={catalog} />;
   return (
     <Screen header={<Header title="Routine" />}>
       <QueryView query={storedQuery}>

@@ -33,6 +33,8 @@ const TRIGGER_PROBABILITIES: [NamedTrigger, number][] = [
   ['stress', 0.1],
 ];
 
+const FLARE_TRIGGERS: NamedTrigger[][] = [['heat', 'standing'], ['heat', 'travel'], ['sleep', 'stress'], ['cycle']];
+
 export function generateCheckIn(random: Random, day: Day, isFlareDay: boolean): SymptomEntry {
   const triggers = TRIGGER_PROBABILITIES.filter(([, probability]) => random.drawBoolean(probability)).map(
     ([name]) => name,
@@ -63,7 +65,7 @@ export function generateCheckIn(random: Random, day: Day, isFlareDay: boolean): 
   };
 }
 
-export function generateFlare(random: Random, startDate: Day): Flare {
+export function generateFlare(random: Random, startDate: Day, index: number): Flare {
   return {
     id: `flare-${startDate}`,
     startDate,
@@ -73,13 +75,7 @@ export function generateFlare(random: Random, startDate: Day): Flare {
       { area: 'calves', side: 'both' },
       { area: 'ankles', side: random.drawItem(['left', 'both'] as const) },
     ],
-    triggers: random.drawItem<NamedTrigger[]>([
-      ['heat', 'standing'],
-      ['heat'],
-      ['travel'],
-      ['sleep', 'stress'],
-      ['cycle'],
-    ]),
+    triggers: FLARE_TRIGGERS[index % FLARE_TRIGGERS.length]!,
     otherTrigger: null,
     careSteps: ['Elevation', random.drawItem(['Compression', 'Rest'])],
     note: random.drawBoolean(0.4) ? 'Worst in the evening. Easier after lying down.' : '',

@@ -41,7 +41,7 @@ function generateGarments(days: Day[]): Garment[] {
 function generateFlares(random: Random, firstDay: Day, today: Day): Flare[] {
   const flares: Flare[] = [];
   for (let day = addDays(today, -8); day >= firstDay; day = addDays(day, -random.drawInteger(10, 20))) {
-    flares.push(generateFlare(random, day));
+    flares.push(generateFlare(random, day, flares.length));
   }
   return flares;
 }

@@ -12,9 +12,10 @@ import { readBackup } from '@/data/backup/read-backup';
 import { restoreBackup } from '@/data/backup/restore-backup';
 import { openDatabase } from '@/data/database/open-database';
 import { getRangeEndingOn } from '@/data/dates/days';
-import { createDateFormatter, type LocaleSettings } from '@/data/format/date-formatter';
+import { createDateFormatter } from '@/data/format/date-formatter';
 import { createReportHtml } from '@/data/report/create-report-html';
 import { loadTrends } from '@/data/trends/load-trends';
+import { BRITISH_LOCALE } from '../stand-ins/fake-locale';
 import { openSqlJsConnection } from '../stand-ins/sql-js-connection';
 import { summarizeTrends } from './trend-summary';
 
@@ -24,8 +25,7 @@ const DAYS_MESSAGE = `--days must be an integer from 1 to ${MAX_DAY_COUNT}`;
 
 // A fixed zone and locale make the output the same on every machine.
 const TIME_ZONE = 'UTC';
-const LOCALE: LocaleSettings = { languageTag: 'en-GB', regionCode: 'GB', firstWeekday: 1, uses24HourClock: true };
-const formatter = createDateFormatter(LOCALE);
+const formatter = createDateFormatter(BRITISH_LOCALE);
 
 /** npm runs a script in the package root, and puts the caller's directory in INIT_CWD. */
 const pathSchema = z.string().transform((file) => path.resolve(process.env.INIT_CWD ?? '', file));
@@ -64,7 +64,10 @@ async function inspectBackup(): Promise<void> {
 
   if (report !== undefined) {
     const config = { ...getRangeEndingOn(today, days), sections: [...REPORT_SECTIONS] };
-    await writeFile(report, await database.read((sql) => createReportHtml(sql, config, { today, locale: LOCALE })));
+    await writeFile(
+      report,
+      await database.read((sql) => createReportHtml(sql, config, { today, locale: BRITISH_LOCALE })),
+    );
   }
   const trends = await database.read((sql) => loadTrends(sql, today, days));
   console.log(JSON.stringify(summarizeTrends(trends), null, 2));

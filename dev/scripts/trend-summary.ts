@@ -1,6 +1,6 @@
 import { AREAS, SYMPTOMS, type Area, type Symptom, type Trigger } from '@/constants/vocabulary';
 import type { Observation } from '@/data/trends/observations';
-import { mapKeys, type Average } from '@/data/trends/statistics';
+import { buildRecord, type Average } from '@/data/trends/statistics';
 import type { Trends } from '@/data/trends/trends';
 
 const DECIMAL_PLACES = 4;
@@ -34,14 +34,14 @@ export function summarizeTrends(trends: Trends): TrendSummary {
   const comparison = trends.compressionComparisons.heaviness;
   return {
     checkInCount: trends.checkInCount,
-    averages: mapKeys(SYMPTOMS, (symptom) => {
+    averages: buildRecord(SYMPTOMS, (symptom) => {
       const { summary } = trends.series[symptom];
       return summary && roundValue(summary.mean);
     }),
     painMovingAverage: trends.series.pain.movingAverages.map((mean) => (mean === null ? null : roundValue(mean))),
     flareCount: trends.flares.length,
     triggerCounts: trends.triggerCounts,
-    areaDayCounts: mapKeys(AREAS, (area) => trends.areaDayCounts[area].either),
+    areaDayCounts: buildRecord(AREAS, (area) => trends.areaDayCounts[area].either),
     heavinessByCompression: comparison && {
       atLeastSixHours: summarizeGroup(comparison.withFactor),
       underSixHours: summarizeGroup(comparison.withoutFactor),

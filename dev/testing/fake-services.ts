@@ -8,6 +8,7 @@ import { createFakeDatabaseStorage } from '../stand-ins/fake-database-storage';
 import { createFakeDateTimePicker } from '../stand-ins/fake-date-time-picker';
 import { createFakeFileStorage } from '../stand-ins/fake-file-storage';
 import { FakeHtmlPreview } from '../stand-ins/fake-html-preview';
+import { BRITISH_LOCALE } from '../stand-ins/fake-locale';
 import { createFakeNotifier } from '../stand-ins/fake-notifier';
 import { createFakePrinter } from '../stand-ins/fake-printer';
 import { createFakeRoutineServices } from '../stand-ins/fake-routine-services';
@@ -32,7 +33,7 @@ export function createFakeServices() {
     generateId: () => `generated-${(idCount += 1)}`,
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     HtmlPreview: FakeHtmlPreview,
-    locale: { languageTag: 'en-GB', regionCode: 'GB', firstWeekday: 1, uses24HourClock: true },
+    locale: { ...BRITISH_LOCALE },
     notifier: createFakeNotifier(),
     printer: createFakePrinter(),
     screenProtection: createFakeScreenProtection(),

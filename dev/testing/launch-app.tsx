@@ -14,6 +14,11 @@ export async function settleApp() {
   for (let round = 0; round < SETTLE_ROUND_COUNT; round += 1) await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
+export async function advanceTimers(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  await settleApp();
+}
+
 /** Renders the real routes on `services` as they are, as a launch on a phone does. */
 export async function renderApp(services: FakeServices, url = '/') {
   const { getPathname } = renderRouter('./app', {

@@ -79,7 +79,7 @@ export function buildReminder(overrides: Partial<Reminder> = {}): Reminder {
 
 export function buildWearTimer(overrides: Partial<WearTimer> = {}): WearTimer {
   const garment = { garmentId: 'timed-garment', garment: 'Flat-knit tights', area: 'calves' } as const;
-  return { id: generateRecordId(), startedAt: NOW.instant, timeZone: NOW.timeZone, ...garment, ...overrides };
+  return { id: generateRecordId(), startedAt: NOW.instant, ...garment, ...overrides };
 }
 
 /** Opens a migrated in-memory database that holds `records`. */

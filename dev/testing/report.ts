@@ -3,9 +3,8 @@ import { createReportHtml, type ReportContext } from '@/data/report/create-repor
 import type { ReportOptions } from '@/data/report/report-options';
 import { updateSettings, type SettingsChanges } from '@/data/settings/settings-repository';
 import type { Records } from '../sample-data/insert-records';
+import { BRITISH_LOCALE } from '../stand-ins/fake-locale';
 import { openTestDatabase, TODAY } from './records';
-
-const LOCALE = { languageTag: 'en-GB', regionCode: 'GB', firstWeekday: 1, uses24HourClock: true };
 
 const CHARACTERS_BY_ENTITY: Record<string, string> = { lt: '<', gt: '>', quot: '"', '#39': "'", amp: '&' };
 
@@ -16,7 +15,7 @@ export async function renderReport(records: Records, { settings = {}, context, .
   const database = await openTestDatabase(records);
   await database.write((sql) => updateSettings(sql, settings));
   const config = { start: '2027-01-01', end: TODAY, sections: [...REPORT_SECTIONS], ...options };
-  return database.read((sql) => createReportHtml(sql, config, { today: TODAY, locale: LOCALE, ...context }));
+  return database.read((sql) => createReportHtml(sql, config, { today: TODAY, locale: BRITISH_LOCALE, ...context }));
 }
 
 /** Returns the visible text of `html`, with one space in place of each run of tags. */

@@ -1,10 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DOUBLE_PRESS_INTERVAL_MS } from '@/constants/limits';
 import type { Routine } from '@/data/routines/routine';
 import type { FakeServices } from './fake-services';
-import { settleApp } from './launch-app';
+import { advanceTimers, settleApp } from './launch-app';
 import { pressButton } from './user-actions';
-
-const DOUBLE_PRESS_INTERVAL_MS = 500;
 
 /** Opens `routine` from its row in the list. */
 export async function openRoutine(routine: Routine) {
@@ -43,10 +42,5 @@ export async function emitVideoEvent(services: FakeServices, type: 'ready' | 'bu
 
 export async function setConnection({ network }: FakeServices, state: 'online' | 'offline') {
   act(() => network.options.connection.set(state));
-  await settleApp();
-}
-
-export async function advanceTimers(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
   await settleApp();
 }

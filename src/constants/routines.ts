@@ -13,8 +13,6 @@ export const NETWORK_TIMEOUT_MS = 10_000;
 /** Equals the `max-age` of `GET /routines`. */
 export const CATALOG_STALE_TIME_MS = 300_000;
 
-/** A second press within this interval counts as part of a double press. */
-export const DOUBLE_PRESS_INTERVAL_MS = 500;
 export const VIDEO_ASPECT_RATIO = 4 / 3;
 
 export const ROUTINE_CATEGORY_LABELS: Record<RoutineCategory, string> = {

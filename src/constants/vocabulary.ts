@@ -10,7 +10,10 @@ export type Rating = (typeof RATINGS)[number];
 export const AREAS = ['thighs', 'knees', 'calves', 'ankles', 'hips', 'arms'] as const;
 export type Area = (typeof AREAS)[number];
 
-export const SIDES = ['left', 'right', 'both'] as const;
+export const BODY_SIDES = ['left', 'right'] as const;
+export type BodySide = (typeof BODY_SIDES)[number];
+
+export const SIDES = [...BODY_SIDES, 'both'] as const;
 export type Side = (typeof SIDES)[number];
 
 export const NAMED_TRIGGERS = ['heat', 'standing', 'travel', 'sleep', 'stress', 'cycle', 'activity'] as const;

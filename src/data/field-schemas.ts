@@ -3,6 +3,8 @@ import { MAX_LEVEL, MAX_NOTE_LENGTH, MAX_RATING, MAX_SHORT_TEXT_LENGTH } from '@
 import { AREAS, SIDES } from '@/constants/vocabulary';
 import { formatInteger } from './format/numbers';
 
+export const END_BEFORE_START_MESSAGE = 'The end date can’t be before the start date.';
+
 /** Counts code points, as SQLite's `length` does, so an emoji is one character. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;

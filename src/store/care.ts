@@ -9,6 +9,7 @@ import { getTime, joinDayAndTime, readClock, type Now } from '@/data/dates/local
 import { daySchema } from '@/data/field-schemas';
 import type { Garment } from '@/data/garments/garment';
 import { listGarmentsInUse } from '@/data/garments/garment-repository';
+import { mergeDraft } from '@/data/merge-draft';
 import { useCurrentHour } from './now';
 import { useDatabaseQuery, useDatabaseSnapshot } from './queries';
 import { useServices } from './services';
@@ -19,7 +20,7 @@ export type CareParams = { id?: string; type?: string; day?: string; question?: 
 
 interface CareEditor {
   query: UseQueryResult<{ draft: CareDraft; isStored: boolean; garments: Garment[] } | null>;
-  save: (draft: CareDraft) => Promise<unknown>;
+  save: (initialDraft: CareDraft, editedDraft: CareDraft) => Promise<unknown>;
   remove: (id: string) => Promise<void>;
 }
 
@@ -47,7 +48,12 @@ export function useCareEditor(params: CareParams): CareEditor {
   });
   return {
     query,
-    save: (draft) => write((sql, now) => saveCareEntry(sql, toCareEntry(draft), now)),
+    save: (initialDraft, editedDraft) =>
+      write(async (sql, now) => {
+        const storedEntry = await getCareEntry(sql, editedDraft.id);
+        const draft = storedEntry ? mergeDraft(initialDraft, editedDraft, toCareDraft(storedEntry)) : editedDraft;
+        return saveCareEntry(sql, toCareEntry(draft), now);
+      }),
     remove: (id) => write((sql) => deleteCareEntry(sql, id)),
   };
 }

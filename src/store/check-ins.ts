@@ -10,13 +10,14 @@ import { EMPTY_CHECK_IN, toCheckInDraft, type CheckInDraft } from '@/data/check-
 import type { Day } from '@/data/dates/days';
 import { readClock } from '@/data/dates/local-time';
 import { daySchema } from '@/data/field-schemas';
+import { mergeDraft } from '@/data/merge-draft';
 import { useAction, type Action } from './actions';
 import { useDatabaseSnapshot } from './queries';
 import { useServices } from './services';
 import { useShowToast } from './toast';
 import { useWrite } from './writes';
 
-export interface EditedCheckIn {
+interface EditedCheckIn {
   day: Day;
   storedId: string | null;
   draft: CheckInDraft;
@@ -24,7 +25,7 @@ export interface EditedCheckIn {
 
 interface CheckInEditor {
   query: UseQueryResult<EditedCheckIn | null>;
-  save: (day: Day, draft: CheckInDraft) => Promise<unknown>;
+  save: (checkIn: EditedCheckIn, editedDraft: CheckInDraft) => Promise<unknown>;
   remove: (id: string) => Promise<void>;
 }
 
@@ -41,7 +42,12 @@ export function useCheckInEditor(requestedDay: string | undefined): CheckInEdito
   });
   return {
     query,
-    save: (day, draft) => write((sql, now) => saveCheckIn(sql, { day, draft, newId: generateId() }, now)),
+    save: ({ day, draft: initialDraft }, editedDraft) =>
+      write(async (sql, now) => {
+        const storedEntry = await getCheckIn(sql, day);
+        const draft = storedEntry ? mergeDraft(initialDraft, editedDraft, toCheckInDraft(storedEntry)) : editedDraft;
+        return saveCheckIn(sql, { day, draft, newId: generateId() }, now);
+      }),
     remove: (id) => write((sql) => deleteCheckIn(sql, id)),
   };
 }

@@ -4,7 +4,7 @@ import { NewerDatabaseError, openDatabase } from '@/data/database/open-database'
 import { defineStore } from './define-store';
 import { runIndependentSteps } from './independent-steps';
 
-export type DatabaseConnection =
+type DatabaseConnection =
   | { status: 'opening' }
   | { status: 'open'; database: Database }
   | { status: 'failed'; reason: 'newerVersion' | 'unreadable' };
@@ -17,7 +17,7 @@ interface DatabaseState {
   replaceDatabase: (populate: SqlTask<unknown>) => Promise<void>;
 }
 
-/** A step that fails is reported and does not keep the user from her entries. */
+/** A step that fails is reported and does not block the launch. */
 async function prepareStorage({ databaseStorage, fileStorage, secureStorage, crashReporter }: Services): Promise<void> {
   await runIndependentSteps(crashReporter, [
     () => databaseStorage.excludeFromCloudBackup(),

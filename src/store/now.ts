@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
+import { MINUTE_MS } from '@/constants/units';
 import type { Day } from '@/data/dates/days';
 import { readClock, type LocalDateTime, type Now } from '@/data/dates/local-time';
 import { useOnForeground } from './app-lifecycle';
 import { defineStore } from './define-store';
-
-const MINUTE_MS = 60_000;
 
 interface NowState {
   now: Now;

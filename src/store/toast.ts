@@ -1,6 +1,6 @@
 import { defineStore } from './define-store';
 
-export interface Toast {
+interface Toast {
   message: string;
   isError?: boolean;
   action?: { label: string; run: () => Promise<unknown> | void };

@@ -41,7 +41,8 @@ export function useCancelWearTimer(timer: WearTimer): Action<[]> {
 }
 
 export function useProposedWear(timer: WearTimer, endedAt: string): UseQueryResult<ProposedWear[]> {
-  return useDatabaseSnapshot(['proposedWear', endedAt], (sql) => proposeWear(sql, timer, endedAt));
+  const { clock } = useServices();
+  return useDatabaseSnapshot(['proposedWear', endedAt], (sql) => proposeWear(sql, timer, endedAt, clock.getTimeZone()));
 }
 
 export function useFinishWearTimer(): (days: { day: Day; hours: number | null }[], comfort: number) => Promise<void> {

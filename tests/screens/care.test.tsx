@@ -1,12 +1,8 @@
 import { screen } from 'expo-router/testing-library';
-import { launchApp, type LaunchedApp } from '@dev/testing/launch-app';
+import { launchApp } from '@dev/testing/launch-app';
 import { buildCompression, buildGarment, TODAY, TOMORROW } from '@dev/testing/records';
+import { listStoredCareEntries } from '@dev/testing/stored-entries';
 import { openTab, pickDay, pickTime, pressButton, pressControl, typeText } from '@dev/testing/user-actions';
-import { listCareEntries } from '@/data/care/care-repository';
-
-function listStoredEntries(app: LaunchedApp) {
-  return app.readDatabase((sql) => listCareEntries(sql, { start: '2027-01-01', end: '2027-12-31' }));
-}
 
 async function saveCompression(hours: string) {
   await typeText('Garment name', 'Tights');
@@ -24,7 +20,7 @@ describe('compression', () => {
     await saveCompression('5');
 
     expect(screen.getByText(/this one has 4 h left.*Tights and sleeves/)).toBeOnTheScreen();
-    expect(await listStoredEntries(app)).toHaveLength(1);
+    expect(await listStoredCareEntries(app)).toHaveLength(1);
   });
 
   test('hours typed with a decimal comma survive reopening and saving', async () => {
@@ -35,7 +31,7 @@ describe('compression', () => {
     await pressButton(/^7.5 h/);
     await pressButton('Save');
 
-    expect(await listStoredEntries(app)).toMatchObject([
+    expect(await listStoredCareEntries(app)).toMatchObject([
       { garment: 'Tights', area: 'calves', hoursWorn: 7.5, comfort: 4 },
     ]);
   });
@@ -84,7 +80,7 @@ describe('compression', () => {
     await pressControl('radio', /^Another garment/);
     await saveCompression('3');
 
-    expect(await listStoredEntries(app)).toMatchObject([{ garment: 'Tights', garmentId: null }]);
+    expect(await listStoredCareEntries(app)).toMatchObject([{ garment: 'Tights', garmentId: null }]);
   });
 });
 
@@ -102,7 +98,7 @@ test.each([
   await typeText('Minutes', '20');
   await pressButton('Save');
 
-  expect(await listStoredEntries(app)).toMatchObject([{ type, date: `${TODAY}T09:41`, durationMin: 20 }]);
+  expect(await listStoredCareEntries(app)).toMatchObject([{ type, date: `${TODAY}T09:41`, durationMin: 20 }]);
 });
 
 test('more than 1,440 minutes gets a message', async () => {
@@ -141,7 +137,7 @@ test('an appointment is stored in the future with its time and questions', async
   await typeText('Question 1', 'New garments?');
   await pressButton('Save');
 
-  expect(await listStoredEntries(app)).toMatchObject([{ date: `${TOMORROW}T14:30`, questions: ['New garments?'] }]);
+  expect(await listStoredCareEntries(app)).toMatchObject([{ date: `${TOMORROW}T14:30`, questions: ['New garments?'] }]);
 });
 
 test('other care in the future is refused', async () => {

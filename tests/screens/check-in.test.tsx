@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { launchApp, settleApp, type LaunchedApp } from '@dev/testing/launch-app';
+import { launchApp, settleApp } from '@dev/testing/launch-app';
 import { buildCheckIn, TODAY, TOMORROW, YESTERDAY } from '@dev/testing/records';
+import { listStoredCheckIns } from '@dev/testing/stored-entries';
 import {
   failWrites,
   openTab,
@@ -10,11 +11,6 @@ import {
   setRating,
   typeText,
 } from '@dev/testing/user-actions';
-import { listCheckIns } from '@/data/check-ins/check-in-repository';
-
-function listStoredCheckIns(app: LaunchedApp) {
-  return app.readDatabase((sql) => listCheckIns(sql, { start: '2027-01-01', end: '2027-12-31' }));
-}
 
 async function saveFirstCheckIn() {
   const app = await launchApp();

@@ -1,10 +1,10 @@
-import { act, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { createFakeServices } from '@dev/testing/fake-services';
-import { launchApp, settleApp, type LaunchedApp } from '@dev/testing/launch-app';
+import { advanceTimers, launchApp, type LaunchedApp } from '@dev/testing/launch-app';
 import { buildCheckIn, buildCompression, TODAY } from '@dev/testing/records';
+import { listStoredCheckIns } from '@dev/testing/stored-entries';
 import { pressButton, setAppState, setRating, typeText } from '@dev/testing/user-actions';
 import { getCareEntry } from '@/data/care/care-repository';
-import { listCheckIns } from '@/data/check-ins/check-in-repository';
 
 function createServicesAt(localDateTime: string, timeZone = 'Europe/London') {
   const services = createFakeServices();
@@ -18,10 +18,6 @@ function createServicesAfterTravel() {
   const services = createServicesAt('2027-01-10T00:30', 'Europe/Berlin');
   services.clock.setTimeZone('America/Los_Angeles');
   return services;
-}
-
-function listStoredCheckIns(app: LaunchedApp) {
-  return app.readDatabase((sql) => listCheckIns(sql, { start: '2027-01-01', end: '2027-12-31' }));
 }
 
 test.each([
@@ -94,8 +90,7 @@ describe('on return the next morning', () => {
 describe('at midnight', () => {
   async function passMidnight({ services }: LaunchedApp) {
     services.clock.setLocalTime('2027-01-13T00:03');
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
-    await settleApp();
+    await advanceTimers(60_000);
   }
 
   test('Today moves to the new day', async () => {

@@ -1,9 +1,8 @@
 import { renderRouter, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { createFakeServices, type FakeServices } from '@dev/testing/fake-services';
-import { settleApp } from '@dev/testing/launch-app';
+import { advanceTimers, settleApp } from '@dev/testing/launch-app';
 import { NOW } from '@dev/testing/records';
-import { advanceTimers } from '@dev/testing/routine-actions';
 import { pressButton, setAppState } from '@dev/testing/user-actions';
 import { PlusGate } from '@/components/subscription/plus-gate';
 import { useRequirePlus } from '@/components/subscription/use-require-plus';

@@ -2,7 +2,8 @@ import { act, screen } from 'expo-router/testing-library';
 import { launchWithAppLock, queryLockScreen } from '@dev/testing/app-lock';
 import { createFakeServices } from '@dev/testing/fake-services';
 import { launchApp, renderApp, settleApp, type LaunchedApp } from '@dev/testing/launch-app';
-import { buildAppointment, TODAY, TOMORROW, YESTERDAY } from '@dev/testing/records';
+import { buildAppointment, buildCheckIn, TODAY, TOMORROW, YESTERDAY } from '@dev/testing/records';
+import { listStoredCareEntries } from '@dev/testing/stored-entries';
 import { pressButton, pressControl, setRating, typeText } from '@dev/testing/user-actions';
 import type { ReminderType } from '@/constants/vocabulary';
 import { getCheckIn } from '@/data/check-ins/check-in-repository';
@@ -119,10 +120,39 @@ describe('with an open check-in draft', () => {
     expect(await saveCheckIn(app, TODAY)).toMatchObject({ pain: 7 });
   });
 
+  test('saving it keeps what a second editor saved for the same day', async () => {
+    const app = await openDraft();
+    await tapNotification(app, 'elevation');
+    await tapNotification(app, 'checkin');
+    await typeText('Note', 'From the second editor');
+    await pressButton('Save check-in');
+    await pressButton('Close');
+    expect(await saveCheckIn(app, TODAY)).toMatchObject({ pain: 7, note: 'From the second editor' });
+  });
+
   test('a compression tap asks before it closes the draft', async () => {
     const app = await openDraft();
     await tapNotification(app, 'compression');
     await pressButton('Keep editing');
     expect(await saveCheckIn(app, TODAY)).toMatchObject({ pain: 7 });
   });
+});
+
+test('a tap closes an open dialog', async () => {
+  const app = await launchApp({ url: '/check-in', records: { symptomEntries: [buildCheckIn()] } });
+  await pressButton('Delete check-in');
+  await tapNotification(app, 'elevation');
+  expect(screen.queryByText('Delete this check-in?')).toBeNull();
+});
+
+test('saving an appointment keeps a question that was added above its editor', async () => {
+  const appointment = buildAppointment();
+  const app = await launchApp({ url: `/care?id=${appointment.id}`, records: { careEntries: [appointment] } });
+  await typeText('Note', 'Bring the old tights');
+  await tapNotification(app, 'appointment_prep');
+  await typeText('New question', 'Swimming?');
+  await pressButton('Add this question');
+  await pressButton('Back');
+  await pressButton('Save');
+  expect(await listStoredCareEntries(app)).toMatchObject([{ note: 'Bring the old tights', questions: ['Swimming?'] }]);
 });

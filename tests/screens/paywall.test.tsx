@@ -1,8 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { createFakeServices } from '@dev/testing/fake-services';
-import { launchApp, settleApp } from '@dev/testing/launch-app';
+import { advanceTimers, launchApp, settleApp } from '@dev/testing/launch-app';
 import { NOW } from '@dev/testing/records';
-import { advanceTimers } from '@dev/testing/routine-actions';
 import { pressButton, pressButtonTwice, pressControl, setAppState } from '@dev/testing/user-actions';
 import { unavailableBilling } from '@/api/device/billing';
 import { PLANS_TIMEOUT_MS, PURCHASE_TIMEOUT_MS, RESTORE_TIMEOUT_MS } from '@/constants/subscription';

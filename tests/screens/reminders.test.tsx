@@ -2,10 +2,9 @@ import { screen } from 'expo-router/testing-library';
 import { chooseBackup, deleteAllData } from '@dev/testing/backup-actions';
 import { buildBackup } from '@dev/testing/backups';
 import { createFakeServices } from '@dev/testing/fake-services';
-import { launchApp, type LaunchedApp } from '@dev/testing/launch-app';
+import { advanceTimers, launchApp, type LaunchedApp } from '@dev/testing/launch-app';
 import { buildReminder } from '@dev/testing/records';
 import { buildWeeklyReminders } from '@dev/testing/reminders';
-import { advanceTimers } from '@dev/testing/routine-actions';
 import {
   failWrites,
   pickTime,

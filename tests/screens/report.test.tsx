@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { createFakeServices } from '@dev/testing/fake-services';
-import { launchApp } from '@dev/testing/launch-app';
+import { advanceTimers, launchApp } from '@dev/testing/launch-app';
 import { buildAppointment, buildCheckIn, buildCompression, buildFlare } from '@dev/testing/records';
 import { extractHeadings, extractText } from '@dev/testing/report';
 import { failWrites, pickDay, pressButton, pressButtonTwice, pressControl } from '@dev/testing/user-actions';
@@ -221,7 +221,7 @@ describe('preview and export', () => {
     jest.spyOn(printer, 'printToPdf').mockReturnValue(new Promise(() => undefined));
 
     await pressButton('Export to PDF');
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await advanceTimers(60_000);
 
     expect(screen.getByText(/^The PDF wasn’t exported/)).toBeOnTheScreen();
   });

@@ -1,11 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 import { buildRoutine, ELEVATED_ROUTINE, PREMIUM_ROUTINE, SEATED_ROUTINE } from '@dev/stand-ins/sample-routines';
 import { createFakeServices } from '@dev/testing/fake-services';
-import { launchApp } from '@dev/testing/launch-app';
+import { advanceTimers, launchApp } from '@dev/testing/launch-app';
 import { buildCheckIn, buildFlare } from '@dev/testing/records';
 import {
   advancePlayback,
-  advanceTimers,
   downloadRoutine,
   getCurrentPlayer,
   openRoutine,

@@ -1,9 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 import { buildRoutine, ELEVATED_ROUTINE, PREMIUM_ROUTINE, SEATED_ROUTINE } from '@dev/stand-ins/sample-routines';
 import { deleteAllData } from '@dev/testing/backup-actions';
-import { launchApp, type LaunchedApp } from '@dev/testing/launch-app';
-import { advancePlayback, advanceTimers, downloadRoutine, startRoutine } from '@dev/testing/routine-actions';
+import { advanceTimers, launchApp, type LaunchedApp } from '@dev/testing/launch-app';
+import { advancePlayback, downloadRoutine, startRoutine } from '@dev/testing/routine-actions';
 import { failWrites, pressButton, pressButtonTwice } from '@dev/testing/user-actions';
+import { DOUBLE_PRESS_INTERVAL_MS } from '@/constants/limits';
 import { listDownloads } from '@/data/routines/routine-repository';
 
 const url = '/routines';
@@ -51,8 +52,17 @@ test('a double press downloads once', async () => {
   expect(services.routineServer.downloadedUrls).toEqual([SEATED_ROUTINE.thumbUrl, SEATED_ROUTINE.videoUrl]);
 });
 
+test('a double press on Download does not cancel it', async () => {
+  await launchAndPressDownload('stalls');
+
+  await pressButton(`Cancel download of ${SEATED_ROUTINE.title}`);
+
+  expect(screen.getByText(/^Downloading/)).toBeOnTheScreen();
+});
+
 test('cancelling stores nothing and shows no error', async () => {
   const app = await launchAndPressDownload('stalls');
+  await advanceTimers(DOUBLE_PRESS_INTERVAL_MS);
 
   await pressButton(`Cancel download of ${SEATED_ROUTINE.title}`);
 

@@ -1,19 +1,17 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { ELEVATED_ROUTINE, SEATED_ROUTINE } from '@dev/stand-ins/sample-routines';
-import { launchApp, settleApp, type LaunchedApp } from '@dev/testing/launch-app';
-import { TODAY } from '@dev/testing/records';
+import { ELEVATED_ROUTINE, PREMIUM_ROUTINE, SEATED_ROUTINE } from '@dev/stand-ins/sample-routines';
+import { advanceTimers, launchApp, settleApp } from '@dev/testing/launch-app';
 import {
   advancePlayback,
-  advanceTimers,
   emitVideoEvent,
   getCurrentPlayer,
   openRoutine,
   setConnection,
   startRoutine,
 } from '@dev/testing/routine-actions';
+import { listStoredCareEntries } from '@dev/testing/stored-entries';
 import { failWrites, pressButton, pressButtonTwice, setAppState } from '@dev/testing/user-actions';
-import { listCareEntries } from '@/data/care/care-repository';
 
 const url = '/routines';
 const FAILURE_MESSAGE = 'The video can’t play right now';
@@ -23,10 +21,6 @@ async function launchPlayer(playedSec = 0, routine = SEATED_ROUTINE) {
   await startRoutine(routine);
   await advancePlayback(app.services, playedSec);
   return app;
-}
-
-function listStoredEntries(app: LaunchedApp) {
-  return app.readDatabase((sql) => listCareEntries(sql, { start: TODAY, end: TODAY }));
 }
 
 test('the safety card has the cautions of the routine’s positions', async () => {
@@ -152,7 +146,7 @@ test('stopping logs the minutes played, without the skipped ones', async () => {
   await pressButton('Stop');
   await pressButtonTwice('Log movement');
 
-  expect(await listStoredEntries(app)).toMatchObject([
+  expect(await listStoredCareEntries(app)).toMatchObject([
     { type: 'movement', durationMin: 1, routineId: SEATED_ROUTINE.id },
   ]);
   expect(app.getPathname()).toBe(url);
@@ -171,7 +165,7 @@ test('a repeated end event gives one offer', async () => {
   await emitVideoEvent(app.services, 'ended');
   await pressButton('Log movement');
 
-  expect(await listStoredEntries(app)).toMatchObject([{ durationMin: 5 }]);
+  expect(await listStoredCareEntries(app)).toMatchObject([{ durationMin: 5 }]);
   expect(screen.queryByText('Log it as movement?')).toBeNull();
 });
 
@@ -180,7 +174,7 @@ test('declining the offer logs nothing', async () => {
   await pressButton('Close');
   await pressButton('Not now');
 
-  expect(await listStoredEntries(app)).toEqual([]);
+  expect(await listStoredCareEntries(app)).toEqual([]);
 });
 
 test('leaving releases the player and stops speech', async () => {
@@ -220,5 +214,24 @@ test('a failed save keeps the offer for another try', async () => {
   restoreWrites();
   await pressButton('Log movement');
 
-  expect(await listStoredEntries(app)).toMatchObject([{ durationMin: 2 }]);
+  expect(await listStoredCareEntries(app)).toMatchObject([{ durationMin: 2 }]);
+});
+
+test('a notification that leaves the player first offers to log the minutes', async () => {
+  const { services } = await launchPlayer(150);
+
+  act(() => services.notifier.tapNotification('compression'));
+  await settleApp();
+
+  expect(screen.getByRole('button', { name: 'Log movement' })).toBeOnTheScreen();
+});
+
+test('a subscription that lapses does not interrupt a premium routine', async () => {
+  const { services } = await launchApp({ url, hasPlus: true });
+  await startRoutine(PREMIUM_ROUTINE);
+
+  services.billing.options.subscription.set('none');
+  await setAppState(services, 'active');
+
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
 });

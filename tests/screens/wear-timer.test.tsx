@@ -1,13 +1,15 @@
 import { screen } from 'expo-router/testing-library';
-import { launchApp, type LaunchedApp } from '@dev/testing/launch-app';
+import { advanceTimers, launchApp } from '@dev/testing/launch-app';
 import { buildCompression, buildGarment, buildWearTimer, TODAY, YESTERDAY } from '@dev/testing/records';
+import { listStoredCareEntries } from '@dev/testing/stored-entries';
 import { failWrites, pickDay, pickTime, pressButton, pressControl } from '@dev/testing/user-actions';
-import { listCareEntries } from '@/data/care/care-repository';
+import { DOUBLE_PRESS_INTERVAL_MS } from '@/constants/limits';
 
 const garment = buildGarment();
 
-function listStoredEntries(app: LaunchedApp) {
-  return app.readDatabase((sql) => listCareEntries(sql, { start: '2027-01-01', end: '2027-12-31' }));
+async function chooseComfort(level: number) {
+  await advanceTimers(DOUBLE_PRESS_INTERVAL_MS);
+  await pressControl('radio', `Comfort ${level} of 5`);
 }
 
 function launchWithTimer(startedAt: string, careEntries = []) {
@@ -20,9 +22,9 @@ test('a day of compression takes three taps', async () => {
   await pressButton('Put on');
   app.services.clock.setLocalTime(`${TODAY}T18:05`);
   await pressButton('Take off');
-  await pressControl('radio', 'Comfort 4 of 5');
+  await chooseComfort(4);
 
-  expect(await listStoredEntries(app)).toMatchObject([
+  expect(await listStoredCareEntries(app)).toMatchObject([
     {
       date: `${TODAY}T09:41`,
       garment: garment.name,
@@ -49,9 +51,9 @@ test('wear from 22:00 to 07:30 gives 2 h and 7.5 h on the two days', async () =>
   app.services.clock.setLocalTime(`${TODAY}T07:30`);
 
   await pressButton('Take off');
-  await pressControl('radio', 'Comfort 3 of 5');
+  await chooseComfort(3);
 
-  expect(await listStoredEntries(app)).toMatchObject([
+  expect(await listStoredCareEntries(app)).toMatchObject([
     { date: `${YESTERDAY}T22:00`, hoursWorn: 2 },
     { date: `${TODAY}T00:00`, hoursWorn: 7.5 },
   ]);
@@ -62,9 +64,9 @@ test('the hours can be adjusted before saving', async () => {
 
   await pressButton('Take off');
   await pressButton('Half an hour less');
-  await pressControl('radio', 'Comfort 3 of 5');
+  await chooseComfort(3);
 
-  expect(await listStoredEntries(app)).toMatchObject([{ hoursWorn: 3.5 }]);
+  expect(await listStoredCareEntries(app)).toMatchObject([{ hoursWorn: 3.5 }]);
 });
 
 test('the hours stay within the daily cap, and the sheet says so', async () => {
@@ -86,9 +88,9 @@ describe('a timer left running for three days', () => {
     await pickDay(app.services, 'Day', '2027-01-10');
     await pickTime(app.services, 'Time', '07:00');
     await pressButton('Continue');
-    await pressControl('radio', 'Comfort 3 of 5');
+    await chooseComfort(3);
 
-    expect(await listStoredEntries(app)).toMatchObject([{ hoursWorn: 16 }, { hoursWorn: 7 }]);
+    expect(await listStoredCareEntries(app)).toMatchObject([{ hoursWorn: 16 }, { hoursWorn: 7 }]);
   });
 
   test('does not assume an end', async () => {
@@ -115,7 +117,7 @@ test('a failed save keeps the timer', async () => {
   await pressButton('Take off');
   const restoreWrites = await failWrites(app.services);
 
-  await pressControl('radio', 'Comfort 3 of 5');
+  await chooseComfort(3);
   restoreWrites();
   await app.relaunch();
 
@@ -130,7 +132,7 @@ test('a cancelled timer saves nothing', async () => {
   await pressButton('Yes, cancel it');
 
   expect(screen.queryByText('Take off')).toBeNull();
-  expect(await listStoredEntries(app)).toEqual([]);
+  expect(await listStoredCareEntries(app)).toEqual([]);
 });
 
 test('another garment can be put on', async () => {
@@ -143,4 +145,34 @@ test('another garment can be put on', async () => {
   await pressButton('Take off');
 
   expect(screen.getByRole('heading', { name: 'Sleeves' })).toBeOnTheScreen();
+});
+
+test('a double press on "Take off" does not choose a comfort', async () => {
+  const app = await launchWithTimer(`${TODAY}T05:41:00.000Z`);
+
+  await pressButton('Take off');
+  await pressControl('radio', 'Comfort 5 of 5');
+
+  expect(await listStoredCareEntries(app)).toEqual([]);
+});
+
+test('after travel, the end is read in the phone’s new time zone', async () => {
+  const app = await launchWithTimer('2027-01-09T20:00:00.000Z');
+  app.services.clock.setTimeZone('Europe/Berlin');
+
+  await pressButton('Take off');
+  await pickDay(app.services, 'Day', '2027-01-10');
+  await pickTime(app.services, 'Time', '12:00');
+  await pressButton('Continue');
+  await chooseComfort(3);
+
+  expect(await listStoredCareEntries(app)).toMatchObject([{ hoursWorn: 3 }, { hoursWorn: 12 }]);
+});
+
+test('the running timer follows the hours format', async () => {
+  const wearTimers = [buildWearTimer({ startedAt: `${TODAY}T03:11:00.000Z` })];
+
+  await launchApp({ records: { wearTimers }, settings: { hoursFormat: 'hoursAndMinutes' } });
+
+  expect(screen.getByText('On for 6 h 30 min')).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ export default function CareScreen(): ReactNode {
           title={isStored ? 'Edit care' : 'Add care'}
           initialDraft={draft}
           saveLabel="Save"
-          onSave={save}
+          onSave={(editedDraft) => save(draft, editedDraft)}
           deletion={
             isStored ? { noun: 'entry', message: ENTRY_DELETION_MESSAGE, onDelete: () => remove(draft.id) } : undefined
           }

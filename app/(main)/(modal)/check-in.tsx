@@ -20,7 +20,7 @@ export default function CheckInScreen(): ReactNode {
           subtitle={isSameYear(day, today) ? formatter.formatLongDay(day) : formatter.formatLongDate(day)}
           initialDraft={draft}
           saveLabel="Save check-in"
-          onSave={(changedDraft) => save(day, changedDraft)}
+          onSave={(editedDraft) => save({ day, storedId, draft }, editedDraft)}
           deletion={
             storedId
               ? { noun: 'check-in', message: ENTRY_DELETION_MESSAGE, onDelete: () => remove(storedId) }

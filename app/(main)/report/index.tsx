@@ -5,11 +5,11 @@ import { PlusGate } from '@/components/subscription/plus-gate';
 import { Header } from '@/components/ui/header';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { useReportHistory } from '@/store/report/report';
+import { useReportDefaults } from '@/store/report/report';
 
 export default function ReportScreen(): ReactNode {
   const { preset } = useLocalSearchParams<{ preset?: string }>();
-  const historyQuery = useReportHistory();
+  const historyQuery = useReportDefaults();
   const header = <Header title="Report" />;
   return (
     <PlusGate>

@@ -10,9 +10,11 @@ import { useHideSplashScreen } from '../shell/use-hide-splash-screen';
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';
 import { createThemedStyles } from '../ui/theme';
+import { useAnnouncement } from '../ui/use-announcement';
 import { useBackHandler } from '../ui/use-back-handler';
 
 const ARTWORK_HEIGHT_RATIO = 0.42;
+const RETRY_MESSAGE = 'Try again when you’re ready. Your phone’s passcode works too.';
 
 export function LockScreen(): ReactNode {
   const styles = useStyles();
@@ -21,6 +23,7 @@ export function LockScreen(): ReactNode {
   const hasPromptFailed = useAppLockStore((state) => state.hasPromptFailed);
   const unlocking = useUnlockPrompt();
   useHideSplashScreen();
+  useAnnouncement(hasPromptFailed ? RETRY_MESSAGE : null);
   // The back button leaves the app, and never reaches the screen or sheet underneath.
   useBackHandler(() => BackHandler.exitApp());
   useEffect(() => {
@@ -38,10 +41,8 @@ export function LockScreen(): ReactNode {
           <Text variant="title" role="heading" isCentered>
             Lulltide is locked
           </Text>
-          <Text color="textSecondary" aria-live="polite" isCentered>
-            {hasPromptFailed
-              ? 'Try again when you’re ready. Your phone’s passcode works too.'
-              : 'Unlock it the way you unlock your phone.'}
+          <Text color="textSecondary" isCentered>
+            {hasPromptFailed ? RETRY_MESSAGE : 'Unlock it the way you unlock your phone.'}
           </Text>
         </View>
       </ScrollView>

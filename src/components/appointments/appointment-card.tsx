@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import type { CareEntry } from '@/data/care/care-entry';
-import { getDayDifference, type Day } from '@/data/dates/days';
 import { getDay, getTime } from '@/data/dates/local-time';
-import type { DateFormatter } from '@/data/format/date-formatter';
 import { joinDetails } from '@/data/format/descriptions';
 import { formatCount } from '@/data/format/numbers';
+import { describeUpcomingDay } from '@/data/format/upcoming-day';
 import { useDateFormatter } from '@/store/formatting';
 import { useToday } from '@/store/now';
 import { Button } from '../ui/button';
@@ -16,13 +15,6 @@ import { CARE_TYPE_ICONS } from '../ui/entry-icons';
 import { ListRow } from '../ui/list-row';
 import { Text } from '../ui/text';
 import { PreparationForm } from './preparation-form';
-
-function describeDay(day: Day, today: Day, formatter: DateFormatter): string {
-  const dayDifference = getDayDifference(today, day);
-  if (dayDifference === 0) return 'today';
-  if (dayDifference === 1) return 'tomorrow';
-  return `on ${dayDifference < 7 ? formatter.formatWeekday(day) : formatter.formatDayAndMonth(day)}`;
-}
 
 interface AppointmentCardProps {
   appointment: CareEntry;
@@ -34,6 +26,8 @@ export function AppointmentCard({ appointment, maxQuestionCount }: AppointmentCa
   const today = useToday();
   const formatter = useDateFormatter();
   const { id, date, questions } = appointment;
+  const dayFormats = { formatWeekday: formatter.formatWeekday, formatDate: formatter.formatDayAndMonth, prefix: 'on ' };
+  const dayLabel = describeUpcomingDay(getDay(date), today, dayFormats);
   const shownQuestions = questions.slice(0, maxQuestionCount);
 
   return (
@@ -41,7 +35,7 @@ export function AppointmentCard({ appointment, maxQuestionCount }: AppointmentCa
       <ListRow
         icon={CARE_TYPE_ICONS.appointment}
         tone="care"
-        title={`Appointment ${describeDay(getDay(date), today, formatter)}`}
+        title={`Appointment ${dayLabel}`}
         subtitle={joinDetails([
           formatter.formatTime(getTime(date)),
           questions.length > 0 && `${formatCount(questions.length, 'question')} saved`,

@@ -5,7 +5,7 @@ import { AREAS_TOP_TO_BOTTOM } from '@/constants/body-map';
 import { AREA_LABELS, SIDE_LABELS } from '@/constants/labels';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { SIDES } from '@/constants/vocabulary';
-import { getMarkedSide, setMarkedSide, toggleMarkedSide } from '@/data/check-ins/area-marks';
+import { getMarkedSide, isSideMarked, setMarkedSide, toggleMarkedSide } from '@/data/check-ins/area-marks';
 import type { AreaMark } from '@/data/field-schemas';
 import { useServices } from '@/store/services';
 import { BodyMap } from '../ui/body-map';
@@ -35,7 +35,7 @@ export function AreasCard({ title, tone }: { title: string; tone: 'primary' | 'f
         <BodyMap
           width={Math.min(MAX_MAP_WIDTH, width - RESERVED_WIDTH)}
           tone={tone}
-          getShade={(area, side) => ([side, 'both'].includes(getMarkedSide(marks, area) ?? '') ? 1 : 0)}
+          getShade={(area, side) => (isSideMarked(marks, area, side) ? 1 : 0)}
           onPressArea={(area, side) => {
             haptics.playSelection();
             setMarks(toggleMarkedSide(marks, area, side));

@@ -20,7 +20,7 @@ import { useCloseScreen } from '../ui/use-close-screen';
 import { FieldError } from './field-error';
 import { useDiscardGuard } from './use-discard-guard';
 
-const SAVE_FAILED_MESSAGE =
+const DRAFT_SAVE_FAILED_MESSAGE =
   'That didn’t save. Your changes are still here. Check your phone’s free space and try again.';
 
 export const ENTRY_DELETION_MESSAGE = 'It will also leave your trends and reports. This can’t be undone.';
@@ -101,7 +101,7 @@ export function Editor<Draft extends FieldValues>({
     if (outcome) return;
     form.clearErrors();
     await form.handleSubmit(saveDraft)();
-  }, SAVE_FAILED_MESSAGE);
+  }, DRAFT_SAVE_FAILED_MESSAGE);
 
   const deleting = useAction(async () => {
     if (!deletion || outcome) return;

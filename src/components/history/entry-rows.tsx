@@ -7,7 +7,7 @@ import type { CareEntry } from '@/data/care/care-entry';
 import type { SymptomEntry } from '@/data/check-ins/symptom-entry';
 import { getTime } from '@/data/dates/local-time';
 import type { Flare } from '@/data/flares/flare';
-import { describeAreas, describeTriggers, joinDetails } from '@/data/format/descriptions';
+import { describeAreas, describeFlare, describeTriggers, joinDetails } from '@/data/format/descriptions';
 import { formatCount } from '@/data/format/numbers';
 import { findExcerpt } from '@/data/history/excerpt';
 import { useDateFormatter, useHoursFormatter } from '@/store/formatting';
@@ -70,7 +70,7 @@ export function FlareRow({ flare, searchText }: { flare: Flare; searchText: stri
       title={flare.endDate === null ? 'Flare, ongoing' : 'Flare'}
       subtitle={joinDetails([
         flare.endDate === null ? `Since ${startLabel}` : `${startLabel}${endLabel}`,
-        describeTriggers(flare.triggers, flare.otherTrigger) || `Intensity ${flare.intensity} of ${MAX_LEVEL}`,
+        describeFlare(flare),
       ])}
       href={{ pathname: '/flare', params: { id: flare.id } }}
       texts={[flare.note, ...flare.careSteps]}

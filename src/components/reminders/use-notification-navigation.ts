@@ -4,6 +4,7 @@ import type { Day } from '@/data/dates/days';
 import { readClock } from '@/data/dates/local-time';
 import { useOnNotificationTap } from '@/store/reminders/notifications';
 import { useServices } from '@/store/services';
+import { useDismissPortals } from '../overlay/portal';
 
 /**
  * Opens the screen of a tapped notification. Editors are pushed, because navigating to the route that is
@@ -11,6 +12,7 @@ import { useServices } from '@/store/services';
  */
 export function useNotificationNavigation(): void {
   const { clock } = useServices();
+  const dismissPortals = useDismissPortals();
   const pathname = usePathname();
   const params = useGlobalSearchParams<{ day?: string; type?: string }>();
   // An editor without a `day` parameter keeps the day on which it opened.
@@ -20,6 +22,7 @@ export function useNotificationNavigation(): void {
   }, [pathname, params.day, clock]);
 
   useOnNotificationTap((reminderType) => {
+    dismissPortals();
     const { today: day } = readClock(clock);
     const isShownForToday = (editorPathname: string): boolean =>
       pathname === editorPathname && shownDayRef.current === day;

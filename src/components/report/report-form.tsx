@@ -10,12 +10,13 @@ import {
   getInitialOptions,
   getRangeSinceVisit,
   isSameRange,
-  type ReportHistory,
+  type ReportDefaults,
 } from '@/data/report/report-options';
 import { useToday } from '@/store/now';
 import { useSaveReportOptions, useSectionCounts } from '@/store/report/report';
 import { DateRow } from '../form/date-time-rows';
 import { FieldError } from '../form/field-error';
+import { toggleItem } from '../form/toggle-item';
 import { Button } from '../ui/button';
 import { Card, ListCard } from '../ui/card';
 import { Screen } from '../ui/screen';
@@ -27,7 +28,7 @@ import { createPresets, RangePresets } from './range-presets';
 
 interface ReportFormProps {
   header: ReactNode;
-  history: ReportHistory;
+  history: ReportDefaults;
   isSinceLastVisit: boolean;
 }
 
@@ -48,10 +49,10 @@ export function ReportForm({ header, history, isSinceLastVisit }: ReportFormProp
     setOptions((current) => ({ ...current, ...changes }));
   }
 
-  function toggleSection(section: ReportSection, isOn: boolean): void {
+  function toggleSection(section: ReportSection): void {
     setOptions((current) => ({
       ...current,
-      sections: REPORT_SECTIONS.filter((other) => (other === section ? isOn : current.sections.includes(other))),
+      sections: toggleItem(current.sections, section, REPORT_SECTIONS),
     }));
   }
 
@@ -63,7 +64,7 @@ export function ReportForm({ header, history, isSinceLastVisit }: ReportFormProp
         // A blank line holds the row's height until the count is known.
         subtitle={counts?.[section] ?? ' '}
         isOn={options.sections.includes(section)}
-        onChange={(isOn) => toggleSection(section, isOn)}
+        onChange={() => toggleSection(section)}
       />
     );
   }

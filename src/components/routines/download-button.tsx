@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { SIZES } from '@/constants/theme';
@@ -14,6 +14,7 @@ import { useRequirePlus } from '../subscription/use-require-plus';
 import type { ButtonVariant } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
 import { useColors } from '../ui/theme';
+import { useDoublePressGuard } from '../ui/use-double-press-guard';
 
 const RING_STROKE_WIDTH = 3;
 
@@ -35,6 +36,11 @@ function ProgressRing({ percent, size }: { percent: number; size: number }): Rea
       </Svg>
     </View>
   );
+}
+
+/** It appears where the download button was. */
+function CancelButton({ onPress, ...props }: Omit<ComponentProps<typeof IconButton>, 'icon'>): ReactNode {
+  return <IconButton {...props} icon={X} onPress={useDoublePressGuard(onPress)} />;
 }
 
 interface DownloadButtonProps {
@@ -61,7 +67,7 @@ export function DownloadButton({
   if (percent !== undefined) {
     return (
       <View>
-        <IconButton {...appearance} icon={X} label={`Cancel download of ${title}`} onPress={cancelDownload} />
+        <CancelButton {...appearance} label={`Cancel download of ${title}`} onPress={cancelDownload} />
         <ProgressRing percent={percent} size={size} />
       </View>
     );

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type { LibraryItem, RoutineMedia } from '@/data/routines/library';
 import type { RemoteCatalog } from '@/store/routines/catalog';
 import { useSaveLastPlayed } from '@/store/routines/routine-log';
+import { PlusGate } from '../subscription/plus-gate';
 import { LogOffer } from './log-offer';
 import { RoutineOverview } from './routine-overview';
 import { RoutinePlayer, type PlaybackResult } from './routine-player';
@@ -25,7 +26,12 @@ export function RoutineFlow({ item, catalog }: { item: LibraryItem; catalog: Rem
 
   switch (stage.name) {
     case 'overview':
-      return <RoutineOverview item={item} catalog={catalog} onStart={startPlayback} />;
+      // Only this stage is gated, so a subscription that lapses does not interrupt a routine.
+      return (
+        <PlusGate isRequired={item.routine.premium}>
+          <RoutineOverview item={item} catalog={catalog} onStart={startPlayback} />
+        </PlusGate>
+      );
     case 'player':
       return <RoutinePlayer media={stage.media} onEnd={endPlayback} />;
     case 'log':

@@ -10,6 +10,7 @@ import { listLibraryItems, type StoredRoutines } from '@/store/routines/library'
 import { useSettings } from '@/store/settings';
 import { useHasPlus } from '@/store/subscription/entitlement';
 import { Card } from '../ui/card';
+import { Deferred } from '../ui/deferred';
 import { EmptyState } from '../ui/empty-state';
 import { SectionHeading } from '../ui/section-heading';
 import { CatalogFallback, RetryCatalogButton, UnreachableNotice } from './catalog-states';
@@ -41,22 +42,24 @@ export function RoutineList({ catalog, stored }: { catalog: RemoteCatalog; store
   const isLocked = (item: LibraryItem): boolean => item.routine.premium && !hasPlus;
   const availableItems = items.filter((item) => !isLocked(item) && isPlayable(item, isReachable));
   const featuredItem = selectFeaturedItem(availableItems, lastPlayedRoutineId);
+  const groups = groupByCategory(items).map((group) => (
+    <Fragment key={group.category}>
+      <SectionHeading>{ROUTINE_CATEGORY_LABELS[group.category]}</SectionHeading>
+      <Card style={styles.group}>
+        {group.items.map((item) => (
+          <RoutineRow key={item.routine.id} item={item} isLocked={isLocked(item)} isReachable={isReachable} />
+        ))}
+      </Card>
+    </Fragment>
+  ));
   return (
     <>
       {!isReachable && <UnreachableNotice catalog={catalog} />}
       {featuredItem && (
         <FeaturedRoutine item={featuredItem} isLastPlayed={featuredItem.routine.id === lastPlayedRoutineId} />
       )}
-      {groupByCategory(items).map((group) => (
-        <Fragment key={group.category}>
-          <SectionHeading>{ROUTINE_CATEGORY_LABELS[group.category]}</SectionHeading>
-          <Card style={styles.group}>
-            {group.items.map((item) => (
-              <RoutineRow key={item.routine.id} item={item} isLocked={isLocked(item)} isReachable={isReachable} />
-            ))}
-          </Card>
-        </Fragment>
-      ))}
+      {groups.slice(0, 1)}
+      <Deferred>{groups.slice(1)}</Deferred>
     </>
   );
 }

@@ -1,11 +1,12 @@
 import { useIsFocused, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { DOUBLE_PRESS_INTERVAL_MS, STEP_SIDE_LABELS } from '@/constants/routines';
+import { STEP_SIDE_LABELS } from '@/constants/routines';
 import { joinDetails } from '@/data/format/descriptions';
 import type { RoutineMedia } from '@/data/routines/library';
 import { getSpokenCue } from '@/data/routines/routine-text';
@@ -17,11 +18,14 @@ import { Header } from '../ui/header';
 import { IconButton } from '../ui/icon-button';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
-import { useBackHandler } from '../ui/use-back-handler';
+import { useAnnouncement } from '../ui/use-announcement';
+import { useDoublePressGuard } from '../ui/use-double-press-guard';
 import { PlayerControls } from './player-controls';
 import { RoutineVideo } from './routine-video';
 import { StepGuide } from './step-guide';
 import { StepProgress } from './step-progress';
+
+const FAILURE_TITLE = 'The video can’t play right now';
 
 export interface PlaybackResult {
   playedSec: number;
@@ -40,14 +44,9 @@ function MuteButton(): ReactNode {
   );
 }
 
-/** It appears where the start button was, so it ignores the second press of a double press on that button. */
+/** It appears where the start button was. */
 function StopButton({ onPress }: { onPress: () => void }): ReactNode {
-  const [acceptsPresses, setAcceptsPresses] = useState(false);
-  useEffect(() => {
-    const timeout = setTimeout(() => setAcceptsPresses(true), DOUBLE_PRESS_INTERVAL_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-  return <Button label="Stop" icon={Square} variant="tinted" onPress={() => acceptsPresses && onPress()} />;
+  return <Button label="Stop" icon={Square} variant="tinted" onPress={useDoublePressGuard(onPress)} />;
 }
 
 function FailureNotice({ media }: { media: RoutineMedia }): ReactNode {
@@ -55,9 +54,10 @@ function FailureNotice({ media }: { media: RoutineMedia }): ReactNode {
   const advice = isStream
     ? 'Check your connection. You’ll carry on from where you were.'
     : 'Try again from where you were. If it keeps happening, remove the download.';
+  useAnnouncement(`${FAILURE_TITLE}. ${advice}`);
   return (
     <View role="alert">
-      <Notice icon={CircleAlert} title="The video can’t play right now" message={advice} />
+      <Notice icon={CircleAlert} title={FAILURE_TITLE} message={advice} />
     </View>
   );
 }
@@ -86,7 +86,8 @@ export function RoutinePlayer({ media, onEnd }: RoutinePlayerProps): ReactNode {
   const finishRoutine = useEffectEvent(() => onEnd({ playedSec, isFinished: true }));
 
   useSpokenCue(status === 'ready' && !isPaused ? getSpokenCue(point) : null);
-  useBackHandler(stopRoutine, isFocused);
+  // Android's back button, a link or a notification stops the routine, so that its minutes can be logged.
+  usePreventRemove(true, stopRoutine);
   useDisableBackGesture();
   useEffect(() => {
     if (status === 'ended') finishRoutine();

@@ -6,6 +6,7 @@ import { ToastView } from '../overlay/toast-view';
 import { Button } from '../ui/button';
 import { MessageScreen } from '../ui/message-screen';
 import { Text } from '../ui/text';
+import { useAnnouncement } from '../ui/use-announcement';
 import { useHideSplashScreen } from './use-hide-splash-screen';
 
 const MESSAGES = {
@@ -13,6 +14,8 @@ const MESSAGES = {
     'They were saved by a newer version of Lulltide. Update the app to open them. Nothing has been changed.',
   unreadable: 'Nothing has been changed or deleted. Check that your phone has free space, then try again.',
 };
+
+const RETRY_FAILED_MESSAGE = 'They still won’t open. Restarting your phone or updating Lulltide may help.';
 
 interface RecoveryScreenProps {
   reason: keyof typeof MESSAGES;
@@ -29,6 +32,7 @@ export function RecoveryScreen({ reason, onRetry }: RecoveryScreenProps): ReactN
     setHasRetryFailed(true);
   });
   useHideSplashScreen();
+  useAnnouncement(hasRetryFailed ? RETRY_FAILED_MESSAGE : null);
 
   return (
     <>
@@ -36,7 +40,7 @@ export function RecoveryScreen({ reason, onRetry }: RecoveryScreenProps): ReactN
         <MessageScreen title="We couldn’t open your entries" message={MESSAGES[reason]}>
           {hasRetryFailed && (
             <Text role="alert" variant="secondary" color="danger" isCentered>
-              They still won’t open. Restarting your phone or updating Lulltide may help.
+              {RETRY_FAILED_MESSAGE}
             </Text>
           )}
           <Button label="Try again" isPending={retry.isPending} onPress={retry.run} />

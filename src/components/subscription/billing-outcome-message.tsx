@@ -1,13 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { BILLING_OUTCOME_MESSAGES, type BillingOutcome } from '@/constants/subscription';
 import { GRID_MAX_FONT_SCALE } from '@/constants/theme';
 import { isBillingFailure } from '@/store/subscription/billing';
 import { Text } from '../ui/text';
+import { useAnnouncement } from '../ui/use-announcement';
 
 export function BillingOutcomeMessage({ outcome }: { outcome: BillingOutcome }): ReactNode {
   const message = BILLING_OUTCOME_MESSAGES[outcome];
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <Text
       role="alert"

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FLARE_FOLLOW_UP_DAY, MAX_LEVEL } from '@/constants/limits';
+import { FLARE_FOLLOW_UP_DAY } from '@/constants/limits';
 import { SIZES, SPACING } from '@/constants/theme';
 import { countDays } from '@/data/dates/days';
 import { getDay, joinDayAndTime } from '@/data/dates/local-time';
 import { getFlareRange, type Flare } from '@/data/flares/flare';
-import { describeTriggers } from '@/data/format/descriptions';
+import { describeFlare } from '@/data/format/descriptions';
 import { useAction } from '@/store/actions';
 import { useConfirm } from '@/store/confirmation';
 import { useEaseFlare } from '@/store/flares';
@@ -72,7 +72,7 @@ export function ActiveFlareCard({ flare }: { flare: Flare }): ReactNode {
             Flare, day {dayNumber}
           </Text>
           <Text variant="secondary" numberOfLines={2}>
-            {describeTriggers(flare.triggers, flare.otherTrigger) || `Intensity ${flare.intensity} of ${MAX_LEVEL}`}
+            {describeFlare(flare)}
           </Text>
         </Touchable>
         <Button label="It has eased" variant="surface" tone="flare" isCompact onPress={() => easing.run()} />

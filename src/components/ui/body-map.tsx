@@ -2,13 +2,9 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
 import { AREA_TARGETS, BODY_MAP, LEFT_AREA_PATHS } from '@/constants/body-map';
-import { AREAS, type Area } from '@/constants/vocabulary';
+import { AREAS, BODY_SIDES, type Area, type BodySide } from '@/constants/vocabulary';
 import { Text } from './text';
 import { useColors } from './theme';
-
-export type BodySide = 'left' | 'right';
-
-const BODY_SIDES: readonly BodySide[] = ['left', 'right'];
 
 interface BodyMapProps {
   width: number;

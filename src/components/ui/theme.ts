@@ -1,7 +1,7 @@
 import { StyleSheet, useColorScheme } from 'react-native';
 import { COLORS, type Colors } from '@/constants/theme';
 
-export function useThemeName(): keyof typeof COLORS {
+function useThemeName(): keyof typeof COLORS {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
 }
 

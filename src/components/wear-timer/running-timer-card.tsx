@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { getDay, getTime, readClock } from '@/data/dates/local-time';
+import { getDay, getTime, readClock, type Now } from '@/data/dates/local-time';
 import { getElapsedHours, getTimerStart, needsEndTime } from '@/data/wear-timer/wear-hours';
 import type { WearTimer } from '@/data/wear-timer/wear-timer';
 import { useDateFormatter, useHoursFormatter } from '@/store/formatting';
@@ -16,9 +16,9 @@ export function RunningTimerCard({ timer }: { timer: WearTimer }): ReactNode {
   const now = useNow();
   const formatter = useDateFormatter();
   const formatHours = useHoursFormatter();
-  const [takenOffAt, setTakenOffAt] = useState<string | null>(null);
+  const [takenOffAt, setTakenOffAt] = useState<Now | null>(null);
 
-  const start = getTimerStart(timer);
+  const start = getTimerStart(timer, now.timeZone);
   const startDayLabel = getDay(start) === now.today ? '' : `${formatter.formatShortDay(getDay(start))}, `;
   const hours = getElapsedHours(timer, now.instant);
   const elapsedLabel = hours === 0 ? 'Just put on' : `On for ${formatHours(hours)}`;
@@ -31,9 +31,7 @@ export function RunningTimerCard({ timer }: { timer: WearTimer }): ReactNode {
           tone="care"
           title={needsEndTime(timer, now.instant) ? 'Still on?' : elapsedLabel}
           subtitle={`Since ${startDayLabel}${formatter.formatTime(getTime(start))}`}
-          control={
-            <Button label="Take off" tone="care" isCompact onPress={() => setTakenOffAt(readClock(clock).instant)} />
-          }
+          control={<Button label="Take off" tone="care" isCompact onPress={() => setTakenOffAt(readClock(clock))} />}
         />
       </ListCard>
       {takenOffAt !== null && (

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import type { Now } from '@/data/dates/local-time';
 import { needsEndTime } from '@/data/wear-timer/wear-hours';
 import type { WearTimer } from '@/data/wear-timer/wear-timer';
 import { useCancelWearTimer, useProposedWear } from '@/store/wear-timer';
@@ -10,8 +11,8 @@ import { WearHoursForm } from './wear-hours-form';
 
 interface TakeOffSheetProps {
   timer: WearTimer;
-  /** The instant at which "Take off" was pressed. */
-  takenOffAt: string;
+  /** When "Take off" was pressed. */
+  takenOffAt: Now;
   onDismiss: () => void;
 }
 
@@ -22,11 +23,11 @@ function ProposedHours({ timer, endedAt }: { timer: WearTimer; endedAt: string }
 /** The timer keeps running until the hours are saved or it is cancelled. */
 export function TakeOffSheet({ timer, takenOffAt, onDismiss }: TakeOffSheetProps): ReactNode {
   const cancellation = useCancelWearTimer(timer);
-  const [endedAt, setEndedAt] = useState(needsEndTime(timer, takenOffAt) ? null : takenOffAt);
+  const [endedAt, setEndedAt] = useState(needsEndTime(timer, takenOffAt.instant) ? null : takenOffAt.instant);
   return (
     <Sheet title={endedAt === null ? 'When did it come off?' : timer.garment} onDismiss={onDismiss}>
       {endedAt === null ? (
-        <WearEndForm timer={timer} nowInstant={takenOffAt} onSubmit={setEndedAt} />
+        <WearEndForm timer={timer} now={takenOffAt} onSubmit={setEndedAt} />
       ) : (
         <ProposedHours timer={timer} endedAt={endedAt} />
       )}

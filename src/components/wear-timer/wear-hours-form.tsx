@@ -11,6 +11,7 @@ import { FieldError } from '../form/field-error';
 import { useValidatedAction } from '../form/use-validated-action';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
+import { useDoublePressGuard } from '../ui/use-double-press-guard';
 
 /** Shows each day's hours for adjustment, and saves on the tap that picks the comfort. */
 export function WearHoursForm({ days }: { days: ProposedWear[] }): ReactNode {
@@ -24,6 +25,7 @@ export function WearHoursForm({ days }: { days: ProposedWear[] }): ReactNode {
       comfort,
     ),
   );
+  const chooseComfort = useDoublePressGuard(saving.run);
 
   return (
     <>
@@ -44,7 +46,7 @@ export function WearHoursForm({ days }: { days: ProposedWear[] }): ReactNode {
       ))}
       <FieldError message={saving.error} />
       <Card title="How comfortable was it?" subtitle="Choosing saves the hours.">
-        <ComfortPicker value={null} onChange={saving.run} />
+        <ComfortPicker value={null} onChange={chooseComfort} />
       </Card>
     </>
   );

@@ -1,19 +1,15 @@
 import { EXPORT_SUGGESTION_DAY_COUNT } from '@/constants/backup';
 import type { Sql } from '../database/database';
-import { getDayDifference, getLaterDay, type Day } from '../dates/days';
-import { getDay, toLocalDateTime, type Now } from '../dates/local-time';
+import { getDayDifference, getLaterDay } from '../dates/days';
+import { toLocalDay, type Now } from '../dates/local-time';
 import { formatCount } from '../format/numbers';
 import { getSettings } from '../settings/settings-repository';
 
 type LocalDay = Pick<Now, 'today' | 'timeZone'>;
 
-function getExportDay(lastExportedAt: string, timeZone: string): Day {
-  return getDay(toLocalDateTime(new Date(lastExportedAt), timeZone));
-}
-
 export function describeLastExport(lastExportedAt: string | null, { today, timeZone }: LocalDay): string {
   if (lastExportedAt === null) return 'Not yet';
-  const dayCount = getDayDifference(getExportDay(lastExportedAt, timeZone), today);
+  const dayCount = getDayDifference(toLocalDay(lastExportedAt, timeZone), today);
   if (dayCount <= 0) return 'Today';
   return dayCount === 1 ? 'Yesterday' : `${formatCount(dayCount, 'day')} ago`;
 }
@@ -21,7 +17,7 @@ export function describeLastExport(lastExportedAt: string | null, { today, timeZ
 /** Counts the days with an entry since the last export or the last dismissal, whichever is later. */
 export async function needsExportSuggestion(sql: Sql, { today, timeZone }: LocalDay): Promise<boolean> {
   const { lastExportedAt, exportSuggestionDismissedOn } = await getSettings(sql);
-  const exportDay = lastExportedAt === null ? '' : getExportDay(lastExportedAt, timeZone);
+  const exportDay = lastExportedAt === null ? '' : toLocalDay(lastExportedAt, timeZone);
   // Each limit keeps the cost constant, however much was never exported.
   const days = await sql.getAllAsync(
     `SELECT * FROM (SELECT date FROM symptom_entries WHERE date > ?1 AND date <= ?2 LIMIT ?3)

@@ -2,8 +2,9 @@ import { RECORD_KINDS } from '@/constants/backup';
 import { MAX_DAILY_COMPRESSION_HOURS } from '@/constants/limits';
 import type { CareEntry } from '../care/care-entry';
 import { getLaterDay, type Day } from '../dates/days';
-import { getDay, toLocalDateTime } from '../dates/local-time';
+import { getDay, toLocalDay } from '../dates/local-time';
 import type { Flare } from '../flares/flare';
+import { getTimerStart } from '../wear-timer/wear-hours';
 import type { WearTimer } from '../wear-timer/wear-timer';
 import type { Backup, BackupRecords, Preferences } from './backup';
 import type { StoredState } from './stored-state';
@@ -81,20 +82,21 @@ function endExtraActiveFlares(flares: readonly Flare[], stored: StoredState, exp
 }
 
 /** Compression logged since a timer started means that the timer was stopped, and would now count twice. */
-function selectRunningTimers(timers: readonly WearTimer[], stored: StoredState): WearTimer[] {
+function selectRunningTimers(timers: readonly WearTimer[], stored: StoredState, timeZone: string): WearTimer[] {
   if (stored.ids.wearTimers?.length) return [];
   return timers
     .filter((timer) => {
-      const startDate = toLocalDateTime(new Date(timer.startedAt), timer.timeZone);
+      const startDate = getTimerStart(timer, timeZone);
       return stored.compressionDays.every(({ latestDate }) => latestDate < startDate);
     })
     .slice(0, 1);
 }
 
-/** A `null` status was never chosen, so it does not replace one that was. */
+/** A `null` status was never chosen, so it replaces none. "Prefer not to say" is never replaced. */
 function selectChangedPreferences(preferences: Preferences, stored: StoredState): Preferences {
+  const status = stored.preferences.status === 'undisclosed' ? null : (preferences.status ?? null);
   return Object.fromEntries(
-    Object.entries(preferences).filter(
+    Object.entries({ ...preferences, status }).filter(
       ([key, value]) => value !== null && value !== stored.preferences[key as keyof Preferences],
     ),
   );
@@ -102,10 +104,10 @@ function selectChangedPreferences(preferences: Preferences, stored: StoredState)
 
 /** Decides what a restore of `backup` adds. It never changes or removes a stored record. */
 export function planRestore(backup: Backup, stored: StoredState, timeZone: string): RestorePlan {
-  const exportDay = getDay(toLocalDateTime(new Date(backup.exportedAt), timeZone));
+  const exportDay = toLocalDay(backup.exportedAt, timeZone);
   const newRecords = removeDuplicates(backup, stored);
   const careEntries = selectEntriesWithinCap(newRecords.careEntries, stored);
-  const wearTimers = selectRunningTimers(newRecords.wearTimers, stored);
+  const wearTimers = selectRunningTimers(newRecords.wearTimers, stored, timeZone);
   const endedFlares = endExtraActiveFlares(newRecords.flares, stored, exportDay);
   const endedFlaresById = new Map(endedFlares.map((flare) => [flare.id, flare]));
   const flares = newRecords.flares.map((flare) => endedFlaresById.get(flare.id) ?? flare);

@@ -1,16 +1,12 @@
 import { createFakePickedFile } from '@dev/stand-ins/fake-file-storage';
+import { BRITISH_LOCALE } from '@dev/stand-ins/fake-locale';
 import { buildBackup, FOUR_MONTHS_JSON, PDF_BYTES } from '@dev/testing/backups';
 import { buildCheckIn, buildCompression, buildFlare, buildReminder } from '@dev/testing/records';
 import { createDateFormatter } from '../format/date-formatter';
 import { describeBackupProblem } from './describe-problem';
 import { readBackup } from './read-backup';
 
-const formatter = createDateFormatter({
-  languageTag: 'en-GB',
-  regionCode: 'GB',
-  firstWeekday: 1,
-  uses24HourClock: true,
-});
+const formatter = createDateFormatter(BRITISH_LOCALE);
 const fourMonths = JSON.parse(FOUR_MONTHS_JSON);
 const accentedJson = JSON.stringify(buildBackup({ symptomEntries: [buildCheckIn({ note: 'café' })] }));
 

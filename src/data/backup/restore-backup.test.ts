@@ -187,3 +187,12 @@ test('a failure halfway through a restore changes nothing', async () => {
 
   expect(await readAllData(database)).toEqual(dataBefore);
 });
+
+test('a backup’s status does not replace "Prefer not to say"', async () => {
+  const database = await openTestDatabase();
+  await database.write((sql) => updateSettings(sql, { status: 'undisclosed' }));
+
+  const { data } = await restoreRecords(database, { preferences: { status: 'diagnosed' } });
+
+  expect(data.preferences.status).toBe('undisclosed');
+});

@@ -1,3 +1,5 @@
+import { createTaskQueue } from '../task-queue';
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's connection that repositories use. */
@@ -35,17 +37,10 @@ async function runTransaction<Result>(sql: Sql, task: SqlTask<Result>): Promise<
 /** Queues all use of `sql`: on one connection, a concurrent query would join an open transaction. */
 export function createDatabase(sql: Sql): Database {
   const writeListeners = new Set<() => void>();
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: SqlTask<Result>): Promise<Result> {
-    const result = queueTail.then(() => task(sql));
-    // The caller receives a rejection through `result`; the queue continues regardless.
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   return {
-    read: enqueueTask,
+    read: (task) => enqueueTask(() => task(sql)),
     async write(task) {
       const result = await enqueueTask(() => runTransaction(sql, task));
       writeListeners.forEach((listener) => listener());

@@ -41,10 +41,6 @@ export function getIsoWeekday(day: Day): number {
   return getISODay(parseISO(day));
 }
 
-export function getEarlierDay(first: Day, second: Day): Day {
-  return first < second ? first : second;
-}
-
 export function getLaterDay(first: Day, second: Day): Day {
   return first > second ? first : second;
 }

@@ -62,6 +62,11 @@ export function toLocalDateTime(instant: Date, timeZone: string): LocalDateTime 
   return `${year}-${month}-${day}T${hour === '24' ? '00' : hour}:${minute}`;
 }
 
+/** `instant` is in ISO 8601. */
+export function toLocalDay(instant: string, timeZone: string): Day {
+  return getDay(toLocalDateTime(new Date(instant), timeZone));
+}
+
 export function toInstant(localDateTime: LocalDateTime, timeZone: string): Date {
   const wallClockMs = Date.parse(`${localDateTime}Z`);
   const getOffsetMs = (instantMs: number): number =>

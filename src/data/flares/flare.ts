@@ -6,14 +6,13 @@ import {
   areaMarksSchema,
   createLevelSchema,
   daySchema,
+  END_BEFORE_START_MESSAGE,
   hasNoDuplicates,
   idSchema,
   instantSchema,
   noteSchema,
   shortTextSchema,
 } from '../field-schemas';
-
-export const END_BEFORE_START_MESSAGE = 'The end date can’t be before the start date.';
 
 /** A flare is active while `endDate` is `null`. */
 export const flareSchema = z

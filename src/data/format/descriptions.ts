@@ -1,6 +1,8 @@
 import { AREA_LABELS, TRIGGER_LABELS } from '@/constants/labels';
+import { MAX_LEVEL } from '@/constants/limits';
 import type { Trigger } from '@/constants/vocabulary';
 import type { AreaMark } from '../field-schemas';
+import type { Flare } from '../flares/flare';
 
 /** Joins the present `parts` with a middle dot. */
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
@@ -20,4 +22,9 @@ export function describeTriggers(triggers: readonly Trigger[], otherTrigger: str
       return index === 0 ? TRIGGER_LABELS[trigger] : TRIGGER_LABELS[trigger].toLowerCase();
     })
     .join(', ');
+}
+
+/** The triggers of `flare`, or its intensity if it has none. */
+export function describeFlare(flare: Flare): string {
+  return describeTriggers(flare.triggers, flare.otherTrigger) || `Intensity ${flare.intensity} of ${MAX_LEVEL}`;
 }

@@ -29,7 +29,7 @@ export function getGarment(sql: Sql, id: string): Promise<Garment | null> {
 }
 
 /** Lists every garment, retired ones included, newest first. */
-export function listGarments(sql: Sql): Promise<Garment[]> {
+function listGarments(sql: Sql): Promise<Garment[]> {
   return selectRecords(sql, garmentTable, 'ORDER BY firstWornOn DESC, name');
 }
 

@@ -10,7 +10,7 @@ import type { Flare } from '../flares/flare';
 import { flareTable, listFlares } from '../flares/flare-repository';
 import { toSearchPattern } from './search-pattern';
 
-export const HISTORY_PAGE_DAY_COUNT = 20;
+const HISTORY_PAGE_DAY_COUNT = 20;
 
 export type HistoryFilter = 'all' | 'checkIns' | 'flares' | 'care';
 

@@ -1,6 +1,5 @@
+import { DAYS_PER_WEEK } from '@/constants/units';
 import { getIsoWeekday, type Day } from '../dates/days';
-
-const WEEK_LENGTH = 7;
 
 /** Arranges the `days` of a month in weeks that start on `firstWeekday`. `null` pads the first and last week. */
 export function arrangeInWeeks<Item extends { day: Day }>(
@@ -8,12 +7,12 @@ export function arrangeInWeeks<Item extends { day: Day }>(
   firstWeekday: number,
 ): (Item | null)[][] {
   if (!days[0]) return [];
-  const leadingCount = (getIsoWeekday(days[0].day) - firstWeekday + WEEK_LENGTH) % WEEK_LENGTH;
-  const weekCount = Math.ceil((leadingCount + days.length) / WEEK_LENGTH);
+  const leadingCount = (getIsoWeekday(days[0].day) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const weekCount = Math.ceil((leadingCount + days.length) / DAYS_PER_WEEK);
   return Array.from({ length: weekCount }, (_week, weekIndex) =>
     Array.from(
-      { length: WEEK_LENGTH },
-      (_day, dayIndex) => days[weekIndex * WEEK_LENGTH + dayIndex - leadingCount] ?? null,
+      { length: DAYS_PER_WEEK },
+      (_day, dayIndex) => days[weekIndex * DAYS_PER_WEEK + dayIndex - leadingCount] ?? null,
     ),
   );
 }

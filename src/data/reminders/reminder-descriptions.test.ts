@@ -1,3 +1,4 @@
+import { BRITISH_LOCALE } from '@dev/stand-ins/fake-locale';
 import { buildReminder, NOW, TODAY } from '@dev/testing/records';
 import { createDateFormatter } from '../format/date-formatter';
 import { getNextReminder } from './next-reminder';
@@ -5,12 +6,7 @@ import { planNotifications } from './notification-plan';
 import type { Reminder } from './reminder';
 import { describeNextReminder, describeReminder, listNamedWeekdays } from './reminder-descriptions';
 
-const formatter = createDateFormatter({
-  languageTag: 'en-GB',
-  regionCode: 'GB',
-  firstWeekday: 1,
-  uses24HourClock: true,
-});
+const formatter = createDateFormatter(BRITISH_LOCALE);
 
 function describeNextFiring(reminders: Reminder[], appointmentDays: string[] = []) {
   const nextReminder = getNextReminder(planNotifications({ reminders, appointmentDays }, NOW).notifications, NOW);

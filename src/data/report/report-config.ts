@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_REPORT_DAY_COUNT } from '@/constants/limits';
 import { REPORT_SECTIONS } from '@/constants/vocabulary';
 import { countDays } from '../dates/days';
-import { daySchema, idSchema, instantSchema } from '../field-schemas';
+import { daySchema, END_BEFORE_START_MESSAGE, idSchema, instantSchema } from '../field-schemas';
 
 export const reportConfigSchema = z
   .object({
@@ -14,7 +14,7 @@ export const reportConfigSchema = z
   })
   .refine((config) => config.end >= config.start, {
     path: ['end'],
-    error: 'The end date can’t be before the start date.',
+    error: END_BEFORE_START_MESSAGE,
   })
   .refine((config) => countDays(config) <= MAX_REPORT_DAY_COUNT, {
     path: ['start'],

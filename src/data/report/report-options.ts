@@ -44,13 +44,13 @@ export function getRangeSinceVisit(visitDay: Day | null, today: Day): DayRange {
   return { start: getLaterDay(visitDay, getRangeEndingOn(today, MAX_REPORT_DAY_COUNT).start), end: today };
 }
 
-export interface ReportHistory {
+export interface ReportDefaults {
   lastConfig: ReportConfig | null;
   lastVisitDay: Day | null;
 }
 
 export function getInitialOptions(
-  { lastConfig, lastVisitDay }: ReportHistory,
+  { lastConfig, lastVisitDay }: ReportDefaults,
   today: Day,
   isSinceLastVisit: boolean,
 ): ReportOptions {

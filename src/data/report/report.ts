@@ -18,7 +18,7 @@ export interface ReportNote {
   source: { label: string; section: ReportSection };
 }
 
-export interface ReportQuestions {
+interface ReportQuestions {
   /** Those of the next appointment. */
   upcoming: string[];
   /** Those of the other appointments in the range, without repeats. */

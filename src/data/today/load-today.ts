@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@/constants/units';
 import { getNextAppointment } from '../care/appointment-repository';
 import type { CareEntry } from '../care/care-entry';
 import { sumCompressionHours } from '../care/care-repository';
@@ -14,8 +15,6 @@ import { listDayMarks, type DayMarks } from '../history/day-marks';
 import type { WearTimer } from '../wear-timer/wear-timer';
 import { getWearTimer } from '../wear-timer/wear-timer-repository';
 
-const WEEK_STRIP_DAY_COUNT = 7;
-
 export interface TodayData {
   week: DayMarks[];
   checkIn: SymptomEntry | null;
@@ -31,7 +30,7 @@ export async function loadToday(sql: Sql, now: LocalDateTime): Promise<TodayData
   const today = getDay(now);
   const yesterdayCheckIn = await getCheckIn(sql, addDays(today, -1));
   return {
-    week: await listDayMarks(sql, getRangeEndingOn(today, WEEK_STRIP_DAY_COUNT), today),
+    week: await listDayMarks(sql, getRangeEndingOn(today, DAYS_PER_WEEK), today),
     checkIn: await getCheckIn(sql, today),
     canCopyYesterday: yesterdayCheckIn !== null && copyCheckIn(yesterdayCheckIn) !== null,
     activeFlare: await getActiveFlare(sql),

@@ -1,6 +1,6 @@
 import { SESSION_TYPES, type SessionType } from '@/constants/trends';
 import { reachesCompressionThreshold, type DayLog } from './day-log';
-import { computeAverage, countMatches, listCountedKeys, mapKeys, type Average } from './statistics';
+import { computeAverage, countMatches, listCountedKeys, buildRecord, type Average } from './statistics';
 
 export interface CareSummary {
   /** Over the days with more than 0 hours, so `count` is the number of days of compression. */
@@ -18,7 +18,7 @@ export function summarizeCare(logs: readonly DayLog[]): CareSummary {
     compressionHours: computeAverage(logs.map((log) => log.compressionHours).filter((hours) => hours > 0)),
     comfort: computeAverage(entries.filter((entry) => entry.type === 'compression').map((entry) => entry.comfort)),
     thresholdDayCount: countMatches(logs, reachesCompressionThreshold),
-    sessionCounts: mapKeys(SESSION_TYPES, (type) => countMatches(entries, (entry) => entry.type === type)),
+    sessionCounts: buildRecord(SESSION_TYPES, (type) => countMatches(entries, (entry) => entry.type === type)),
   };
 }
 

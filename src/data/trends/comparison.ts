@@ -3,7 +3,7 @@ import type { Symptom } from '@/constants/vocabulary';
 import { listValues, type DayLog } from './day-log';
 import { omitNulls, sumValues, type Average } from './statistics';
 
-export interface RatingGroup extends Average {
+interface RatingGroup extends Average {
   squaredDeviationSum: number;
 }
 

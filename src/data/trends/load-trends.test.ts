@@ -11,7 +11,7 @@ const PARAMETERS = { seed: 20270112, numRuns: 60 };
 
 const dayCountArbitrary = fc.integer({ min: 1, max: 90 });
 
-async function load(records: Records, dayCount: number) {
+async function loadTestTrends(records: Records, dayCount: number) {
   return (await openTestDatabase(records)).read((sql) => loadTrends(sql, TODAY, dayCount));
 }
 
@@ -28,7 +28,7 @@ test.each([
     await database.write((sql) => deleteById(sql, deleted.id));
 
     expect(await database.read((sql) => loadTrends(sql, TODAY, dayCount))).toEqual(
-      await load({ ...records, [key]: remaining }, dayCount),
+      await loadTestTrends({ ...records, [key]: remaining }, dayCount),
     );
   });
 
@@ -37,8 +37,8 @@ test.each([
 
 test('a moving average does not depend on the range', async () => {
   const property = fc.asyncProperty(recordsArbitrary, dayCountArbitrary, async (records, dayCount) => {
-    const shorter = await load(records, dayCount);
-    const longer = await load(records, 120);
+    const shorter = await loadTestTrends(records, dayCount);
+    const longer = await loadTestTrends(records, 120);
 
     expect(shorter.series.pain.movingAverages).toEqual(longer.series.pain.movingAverages.slice(-dayCount));
   });
@@ -50,7 +50,7 @@ test('the order in which records were stored changes nothing', async () => {
   const property = fc.asyncProperty(recordsArbitrary, dayCountArbitrary, async (records, dayCount) => {
     const reversed = Object.fromEntries(Object.entries(records).map(([key, list]) => [key, list.toReversed()]));
 
-    expect(await load(reversed, dayCount)).toEqual(await load(records, dayCount));
+    expect(await loadTestTrends(reversed, dayCount)).toEqual(await loadTestTrends(records, dayCount));
   });
 
   await fc.assert(property, PARAMETERS);
@@ -58,7 +58,7 @@ test('the order in which records were stored changes nothing', async () => {
 
 test('the two groups of a comparison make up the average of the range', async () => {
   const property = fc.asyncProperty(recordsArbitrary, async (records) => {
-    const { compressionComparisons, series } = await load(records, 90);
+    const { compressionComparisons, series } = await loadTestTrends(records, 90);
     fc.pre(compressionComparisons.pain !== null);
     const { withFactor, withoutFactor } = compressionComparisons.pain;
     const count = withFactor.count + withoutFactor.count;

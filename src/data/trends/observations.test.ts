@@ -9,28 +9,28 @@ import { findObservations, type Observation } from './observations';
 const RANGE = getRangeEndingOn(TODAY, 30);
 
 /** `days` become consecutive check-ins from the start of the range, 14 December. */
-function observe(days: Partial<SymptomEntry>[], records: Partial<TrendRecords> = {}) {
+function findTestObservations(days: Partial<SymptomEntry>[], records: Partial<TrendRecords> = {}) {
   const checkIns = days.map((day, index) => buildCheckIn({ pain: null, ...day, date: addDays(RANGE.start, index) }));
   return findObservations(createDayLogs({ checkIns, flares: [], careEntries: [], ...records }, RANGE, TODAY));
 }
 
 function observeHeat(painWith: number[], painWithout: number[]) {
-  return observe([
+  return findTestObservations([
     ...painWith.map((pain): Partial<SymptomEntry> => ({ pain, triggers: ['heat'] })),
     ...painWithout.map((pain) => ({ pain })),
   ]);
 }
 
-function repeat<Value>(count: number, value: Value): Value[] {
+function repeatValue<Value>(count: number, value: Value): Value[] {
   return Array<Value>(count).fill(value);
 }
 
 test('two days with a factor are too few', () => {
-  expect(observeHeat([9, 9], repeat(10, 2))).toEqual([]);
+  expect(observeHeat([9, 9], repeatValue(10, 2))).toEqual([]);
 });
 
 test('a difference below 1 point is left out, however steady', () => {
-  expect(observeHeat([...repeat(14, 5), 4], repeat(15, 4))).toEqual([]);
+  expect(observeHeat([...repeatValue(14, 5), 4], repeatValue(15, 4))).toEqual([]);
 });
 
 test('a large difference within the noise is left out', () => {
@@ -39,18 +39,20 @@ test('a large difference within the noise is left out', () => {
 
 test('a difference of exactly 1 with a score of exactly 3 is shown', () => {
   // 1 / (0.5 × √(1/3 + 1/9)) = 3
-  expect(observeHeat(repeat(3, 5), repeat(9, 4))).toMatchObject([{ difference: 1, score: expect.closeTo(3) }]);
+  expect(observeHeat(repeatValue(3, 5), repeatValue(9, 4))).toMatchObject([
+    { difference: 1, score: expect.closeTo(3) },
+  ]);
 });
 
 test('the minimum deviation keeps identical ratings from scoring infinitely', () => {
-  expect(observeHeat(repeat(3, 5), repeat(8, 4))).toEqual([]);
+  expect(observeHeat(repeatValue(3, 5), repeatValue(8, 4))).toEqual([]);
 });
 
 test('the trigger of a flare is present on each of its days, and only rated flare days are counted', () => {
   const flares = [buildFlare({ startDate: '2026-12-14', endDate: '2026-12-16', triggers: ['travel'] })];
 
-  const observations = observe(
-    [{ pain: 8 }, { pain: null }, { pain: 8 }, { pain: 8, triggers: ['travel'] }, ...repeat(4, { pain: 2 })],
+  const observations = findTestObservations(
+    [{ pain: 8 }, { pain: null }, { pain: 8 }, { pain: 8, triggers: ['travel'] }, ...repeatValue(4, { pain: 2 })],
     { flares },
   );
 
@@ -60,24 +62,29 @@ test('the trigger of a flare is present on each of its days, and only rated flar
 test('compression is a factor', () => {
   const careEntries = ['14', '15', '16'].map((day) => buildCompression({ date: `2026-12-${day}T08:00` }));
 
-  const observations = observe([...repeat(3, { heaviness: 2 }), ...repeat(3, { heaviness: 6 })], { careEntries });
+  const observations = findTestObservations(
+    [...repeatValue(3, { heaviness: 2 }), ...repeatValue(3, { heaviness: 6 })],
+    {
+      careEntries,
+    },
+  );
 
   expect(observations).toMatchObject([{ factor: 'compression', symptom: 'heaviness', difference: -4 }]);
 });
 
 test('each factor keeps only its highest score', () => {
-  const observations = observe([
+  const observations = findTestObservations([
     ...repeat<Partial<SymptomEntry>>(3, { pain: 5, fatigue: 9, triggers: ['heat'] }),
-    ...repeat(3, { pain: 2, fatigue: 2 }),
+    ...repeatValue(3, { pain: 2, fatigue: 2 }),
   ]);
 
   expect(observations).toMatchObject([{ symptom: 'fatigue' }]);
 });
 
 test('ties go by factor, then by symptom, and three are kept', () => {
-  const observations = observe([
+  const observations = findTestObservations([
     ...repeat<Partial<SymptomEntry>>(3, { swelling: 8, energy: 8, triggers: ['cycle', 'stress', 'travel', 'heat'] }),
-    ...repeat(3, { swelling: 2, energy: 2 }),
+    ...repeatValue(3, { swelling: 2, energy: 2 }),
   ]);
 
   expect(observations.map(({ factor, symptom }) => `${factor} ${symptom}`)).toEqual([
@@ -88,9 +95,9 @@ test('ties go by factor, then by symptom, and three are kept', () => {
 });
 
 test('impact and mood have no prompts', () => {
-  const observations = observe([
+  const observations = findTestObservations([
     ...repeat<Partial<SymptomEntry>>(5, { impact: 9, mood: 1, triggers: ['heat'] }),
-    ...repeat(5, { impact: 1, mood: 5 }),
+    ...repeatValue(5, { impact: 1, mood: 5 }),
   ]);
 
   expect(observations).toEqual([]);

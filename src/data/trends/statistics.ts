@@ -22,7 +22,7 @@ export function countMatches<Item>(items: readonly Item[], isMatch: (item: Item)
   return items.filter(isMatch).length;
 }
 
-export function mapKeys<Key extends string, Value>(
+export function buildRecord<Key extends string, Value>(
   keys: readonly Key[],
   getValue: (key: Key) => Value,
 ): Record<Key, Value> {

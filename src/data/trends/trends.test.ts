@@ -5,7 +5,7 @@ import { computeTrends } from './trends';
 
 const WEEK = getRangeEndingOn(TODAY, 7);
 
-function compute(records: Partial<TrendRecords>, range = WEEK) {
+function computeTestTrends(records: Partial<TrendRecords>, range = WEEK) {
   return computeTrends({ checkIns: [], flares: [], careEntries: [], ...records }, range, TODAY);
 }
 
@@ -18,21 +18,31 @@ describe('series', () => {
   ];
 
   test('a day without a rating is a gap', () => {
-    expect(compute({ checkIns }, january).series.pain.values).toEqual([6, null, 8, null, null, null, null, 2]);
+    expect(computeTestTrends({ checkIns }, january).series.pain.values).toEqual([
+      6,
+      null,
+      8,
+      null,
+      null,
+      null,
+      null,
+      2,
+    ]);
   });
 
   test('a moving average leaves gaps out instead of counting them as 0', () => {
-    expect(compute({ checkIns }, january).series.pain.movingAverages).toEqual([6, 6, 7, 7, 7, 7, 7, 5]);
+    expect(computeTestTrends({ checkIns }, january).series.pain.movingAverages).toEqual([6, 6, 7, 7, 7, 7, 7, 5]);
   });
 
   test('a moving average reaches back before the range and ends seven days after a rating', () => {
-    const { movingAverages } = compute({ checkIns: [buildCheckIn({ date: '2027-01-01', pain: 6 })] }).series.pain;
+    const { movingAverages } = computeTestTrends({ checkIns: [buildCheckIn({ date: '2027-01-01', pain: 6 })] }).series
+      .pain;
 
     expect(movingAverages).toEqual([6, 6, null, null, null, null, null]);
   });
 
   test('0 is a value and null is not', () => {
-    const trends = compute({
+    const trends = computeTestTrends({
       checkIns: [
         buildCheckIn({ date: TODAY, impact: 0 }),
         buildCheckIn({ date: YESTERDAY, impact: 5 }),
@@ -44,7 +54,7 @@ describe('series', () => {
   });
 
   test('the previous period is the equally long one just before the range', () => {
-    const trends = compute({
+    const trends = computeTestTrends({
       checkIns: [
         buildCheckIn({ date: '2026-12-29', pain: 10 }),
         buildCheckIn({ date: '2026-12-30', pain: 2 }),
@@ -64,7 +74,7 @@ describe('flares', () => {
       buildFlare({ startDate: '2027-01-01', endDate: '2027-01-06', triggers: ['heat'] }),
     ];
 
-    expect(compute({ flares }).triggerCounts).toMatchObject({ travel: 0, heat: 1 });
+    expect(computeTestTrends({ flares }).triggerCounts).toMatchObject({ travel: 0, heat: 1 });
   });
 
   test('overlapping flares share their days, and an active flare runs through today', () => {
@@ -74,7 +84,7 @@ describe('flares', () => {
       buildFlare({ startDate: YESTERDAY }),
     ];
 
-    expect(compute({ flares })).toMatchObject({
+    expect(computeTestTrends({ flares })).toMatchObject({
       flareDayCount: 5,
       flareSpans: [
         { startIndex: 0, endIndex: 2 },
@@ -90,7 +100,7 @@ test('an area counts once a day, and each side has its own count', () => {
     buildCheckIn({ date: YESTERDAY, areas: [{ area: 'ankles', side: 'left' }] }),
   ];
 
-  expect(compute({ checkIns }).areaDayCounts.ankles).toEqual({ either: 2, left: 2, right: 1 });
+  expect(computeTestTrends({ checkIns }).areaDayCounts.ankles).toEqual({ either: 2, left: 2, right: 1 });
 });
 
 describe('compression comparison', () => {
@@ -106,19 +116,19 @@ describe('compression comparison', () => {
   test('the hours of a day add up, and days with nothing logged join the other group', () => {
     const careEntries = [...twoFullDays, buildCompression({ date: '2027-01-08T20:00', hoursWorn: 0.5 })];
 
-    expect(compute({ checkIns, careEntries }).compressionComparisons.heaviness).toMatchObject({
+    expect(computeTestTrends({ checkIns, careEntries }).compressionComparisons.heaviness).toMatchObject({
       withFactor: { mean: 3, count: 3 },
       withoutFactor: { mean: 7, count: 3 },
     });
   });
 
   test('a group of two days gives no comparison', () => {
-    expect(compute({ checkIns, careEntries: twoFullDays }).compressionComparisons.heaviness).toBeNull();
+    expect(computeTestTrends({ checkIns, careEntries: twoFullDays }).compressionComparisons.heaviness).toBeNull();
   });
 });
 
 test('a session without a duration is counted', () => {
   const careEntries = [buildCareEntry({ type: 'mld', durationMin: null })];
 
-  expect(compute({ careEntries }).care.sessionCounts.mld).toBe(1);
+  expect(computeTestTrends({ careEntries }).care.sessionCounts.mld).toBe(1);
 });

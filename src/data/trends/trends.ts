@@ -21,10 +21,10 @@ import {
 } from './day-log';
 import { findObservations, type Observation } from './observations';
 import { computeSeries, listFlareSpans, type DaySpan, type Series } from './series';
-import { computeAverage, countMatches, listCountedKeys, mapKeys, type Average } from './statistics';
+import { computeAverage, countMatches, listCountedKeys, buildRecord, type Average } from './statistics';
 
 /** Check-ins that mark an area. A mark on both sides counts once in each field. */
-export interface AreaDayCount {
+interface AreaDayCount {
   either: number;
   left: number;
   right: number;
@@ -76,14 +76,18 @@ export function computeTrends(records: TrendRecords, range: DayRange, today: Day
     logs,
     checkInCount: checkIns.length,
     bruisingDayCount: countMatches(checkIns, (checkIn) => checkIn.bruising),
-    series: mapKeys(METRICS, (metric) => computeSeries(logs, earlierLogs, metric)),
-    previousAverages: mapKeys(METRICS, (metric) => computeAverage(listValues(earlierLogs.slice(-dayCount), metric))),
+    series: buildRecord(METRICS, (metric) => computeSeries(logs, earlierLogs, metric)),
+    previousAverages: buildRecord(METRICS, (metric) =>
+      computeAverage(listValues(earlierLogs.slice(-dayCount), metric)),
+    ),
     flares,
     flareDayCount: countMatches(logs, isFlareDay),
     flareSpans: listFlareSpans(logs),
-    triggerCounts: mapKeys(TRIGGERS, (trigger) => countMatches(flares, (flare) => flare.triggers.includes(trigger))),
-    areaDayCounts: mapKeys(AREAS, (area) => countAreaDays(checkIns, area)),
-    compressionComparisons: mapKeys(COMPARED_SYMPTOMS, (symptom) =>
+    triggerCounts: buildRecord(TRIGGERS, (trigger) =>
+      countMatches(flares, (flare) => flare.triggers.includes(trigger)),
+    ),
+    areaDayCounts: buildRecord(AREAS, (area) => countAreaDays(checkIns, area)),
+    compressionComparisons: buildRecord(COMPARED_SYMPTOMS, (symptom) =>
       compareDays(logs, symptom, reachesCompressionThreshold),
     ),
     care: summarizeCare(logs),

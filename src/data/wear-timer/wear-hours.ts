@@ -1,10 +1,17 @@
 import { COMPRESSION_HOURS_STEP } from '@/constants/limits';
+import { HOUR_MS } from '@/constants/units';
 import { addDays, getLaterDay, listDays, type Day } from '../dates/days';
-import { getDay, joinDayAndTime, toInstant, toLocalDateTime, type LocalDateTime } from '../dates/local-time';
+import {
+  joinDayAndTime,
+  toInstant,
+  toLocalDateTime,
+  toLocalDay,
+  type LocalDateTime,
+  type Now,
+} from '../dates/local-time';
 import { ValidationError } from '../validation';
 import type { WearTimer } from './wear-timer';
 
-const HOUR_MS = 60 * 60 * 1000;
 const MAX_UNCONFIRMED_WEAR_HOURS = 24;
 
 export interface DailyWear {
@@ -16,8 +23,8 @@ function toRoundedHours(durationMs: number): number {
   return Math.round(Math.max(0, durationMs) / HOUR_MS / COMPRESSION_HOURS_STEP) * COMPRESSION_HOURS_STEP;
 }
 
-export function getTimerStart(timer: WearTimer): LocalDateTime {
-  return toLocalDateTime(new Date(timer.startedAt), timer.timeZone);
+export function getTimerStart(timer: WearTimer, timeZone: string): LocalDateTime {
+  return toLocalDateTime(new Date(timer.startedAt), timeZone);
 }
 
 export function getElapsedHours(timer: WearTimer, instant: string): number {
@@ -29,22 +36,22 @@ export function needsEndTime(timer: WearTimer, instant: string): boolean {
   return Date.parse(instant) - Date.parse(timer.startedAt) > MAX_UNCONFIRMED_WEAR_HOURS * HOUR_MS;
 }
 
-/** Converts the `end` that the user picked to an instant, which must lie between the timer's start and `nowInstant`. */
-export function resolveWearEnd(timer: WearTimer, end: LocalDateTime, nowInstant: string): string {
-  const endMs = toInstant(end, timer.timeZone).getTime();
+/** Converts the `end` that the user picked to an instant, which must lie between the timer's start and `now`. */
+export function resolveWearEnd(timer: WearTimer, end: LocalDateTime, now: Now): string {
+  const endMs = toInstant(end, now.timeZone).getTime();
   if (endMs <= Date.parse(timer.startedAt)) throw new ValidationError({ end: 'Choose a time after you put it on.' });
-  if (endMs > Date.parse(nowInstant)) throw new ValidationError({ end: 'That time hasn’t come yet.' });
+  if (endMs > Date.parse(now.instant)) throw new ValidationError({ end: 'That time hasn’t come yet.' });
   return new Date(endMs).toISOString();
 }
 
-/** Splits the wear at each midnight of the timer's time zone. The start day is always included. */
-export function splitWearByDay(timer: WearTimer, endedAt: string): DailyWear[] {
-  const getMidnightMs = (day: Day): number => toInstant(joinDayAndTime(day, '00:00'), timer.timeZone).getTime();
-  const start = getDay(getTimerStart(timer));
-  const end = getLaterDay(start, getDay(toLocalDateTime(new Date(endedAt), timer.timeZone)));
-  return listDays({ start, end }).map((day) => {
-    const fromMs = Math.max(Date.parse(timer.startedAt), getMidnightMs(day));
-    const toMs = Math.min(Date.parse(endedAt), getMidnightMs(addDays(day, 1)));
-    return { day, hours: toRoundedHours(toMs - fromMs) };
-  });
+/** Splits the wear at each midnight of `timeZone`. The days add up to the rounded total, and include the start day. */
+export function splitWearByDay(timer: WearTimer, endedAt: string, timeZone: string): DailyWear[] {
+  function getHoursBefore(day: Day): number {
+    const midnightMs = toInstant(joinDayAndTime(day, '00:00'), timeZone).getTime();
+    return toRoundedHours(Math.min(midnightMs, Date.parse(endedAt)) - Date.parse(timer.startedAt));
+  }
+
+  const start = toLocalDay(timer.startedAt, timeZone);
+  const days = listDays({ start, end: getLaterDay(start, toLocalDay(endedAt, timeZone)) });
+  return days.map((day) => ({ day, hours: getHoursBefore(addDays(day, 1)) - getHoursBefore(day) }));
 }

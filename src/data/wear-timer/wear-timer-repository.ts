@@ -3,7 +3,7 @@ import { createCareEntry } from '../care/care-entry';
 import { saveCareEntry, sumCompressionHours } from '../care/care-repository';
 import type { Sql } from '../database/database';
 import { deleteRecord, selectFirstRecord, upsertRecords, type Table } from '../database/table';
-import { getLaterDay, type Day } from '../dates/days';
+import type { Day } from '../dates/days';
 import { getDay, joinDayAndTime, type Now } from '../dates/local-time';
 import type { Garment } from '../garments/garment';
 import { ValidationError } from '../validation';
@@ -33,14 +33,7 @@ export function getWearTimer(sql: Sql): Promise<WearTimer | null> {
 export async function startWearTimer(sql: Sql, id: string, garment: Garment, now: Now): Promise<void> {
   if (await getWearTimer(sql)) return;
   await upsertRecords(sql, wearTimerTable, [
-    {
-      id,
-      startedAt: now.instant,
-      timeZone: now.timeZone,
-      garmentId: garment.id,
-      garment: garment.name,
-      area: garment.area,
-    },
+    { id, startedAt: now.instant, garmentId: garment.id, garment: garment.name, area: garment.area },
   ]);
 }
 
@@ -49,9 +42,14 @@ export function deleteWearTimer(sql: Sql, id: string): Promise<void> {
 }
 
 /** Returns the timed hours of each day, reduced to what the daily cap leaves. */
-export async function proposeWear(sql: Sql, timer: WearTimer, endedAt: string): Promise<ProposedWear[]> {
+export async function proposeWear(
+  sql: Sql,
+  timer: WearTimer,
+  endedAt: string,
+  timeZone: string,
+): Promise<ProposedWear[]> {
   const proposals: ProposedWear[] = [];
-  for (const { day, hours } of splitWearByDay(timer, endedAt)) {
+  for (const { day, hours } of splitWearByDay(timer, endedAt, timeZone)) {
     const loggedHours = await sumCompressionHours(sql, day);
     const remainingHours = MAX_DAILY_COMPRESSION_HOURS - loggedHours;
     proposals.push({ day, hours: Math.min(hours, remainingHours), loggedHours, isCapped: hours > remainingHours });
@@ -67,7 +65,7 @@ export async function finishWearTimer(sql: Sql, { days, comfort, generateId }: F
   if (wornDays.length === 0) {
     throw new ValidationError({ hoursWorn: 'There are no hours to save yet. Add some, or cancel the timer.' });
   }
-  const start = getTimerStart(timer);
+  const start = getTimerStart(timer, now.timeZone);
   const { garment, garmentId, area } = timer;
   for (const { day, hours } of wornDays) {
     const date = day === getDay(start) ? start : joinDayAndTime(day, '00:00');
@@ -79,8 +77,7 @@ export async function finishWearTimer(sql: Sql, { days, comfort, generateId }: F
       hoursWorn: hours,
       comfort,
     };
-    // After travel to the west, a timed day can be after today.
-    await saveCareEntry(sql, entry, { ...now, today: getLaterDay(now.today, day) });
+    await saveCareEntry(sql, entry, now);
   }
   await deleteWearTimer(sql, timer.id);
 }

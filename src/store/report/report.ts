@@ -6,7 +6,7 @@ import { getDay, getTime } from '@/data/dates/local-time';
 import { createReportHtml } from '@/data/report/create-report-html';
 import { loadReport } from '@/data/report/report';
 import { getLastReportConfig, saveReportConfig } from '@/data/report/report-config-repository';
-import { getPaper, getReportFileName, type ReportHistory, type ReportOptions } from '@/data/report/report-options';
+import { getPaper, getReportFileName, type ReportDefaults, type ReportOptions } from '@/data/report/report-options';
 import { describeSectionCounts } from '@/data/report/section-counts';
 import { useAction, type Action } from '../actions';
 import { useCurrentHour, useToday } from '../now';
@@ -24,10 +24,10 @@ export interface ReportDocument {
   html: string;
 }
 
-export function useReportHistory(): UseQueryResult<ReportHistory> {
+export function useReportDefaults(): UseQueryResult<ReportDefaults> {
   const today = useToday();
   // The day is left out of the key, so that midnight does not reset the form.
-  return useDatabaseSnapshot(['report-history'], async (sql) => {
+  return useDatabaseSnapshot(['reportDefaults'], async (sql) => {
     const lastVisit = await getLastAppointment(sql, today);
     return { lastConfig: await getLastReportConfig(sql), lastVisitDay: lastVisit && getDay(lastVisit.date) };
   });
@@ -37,7 +37,7 @@ export function useReportHistory(): UseQueryResult<ReportHistory> {
 export function useSectionCounts(range: DayRange | null): UseQueryResult<Record<ReportSection, string> | null> {
   const hour = useCurrentHour();
   return useDatabaseQuery(
-    ['report-section-counts', range, hour],
+    ['reportSectionCounts', range, hour],
     async (sql) => range && describeSectionCounts(await loadReport(sql, range, hour)),
   );
 }
@@ -57,7 +57,7 @@ export function useSaveReportOptions(onSaved: () => void): Action<[options: Repo
 export function useReportDocument(): UseQueryResult<ReportDocument | null> {
   const { locale, printer } = useServices();
   const hour = useCurrentHour();
-  return useDatabaseQuery(['report-document', hour], async (sql) => {
+  return useDatabaseQuery(['reportDocument', hour], async (sql) => {
     const config = await getLastReportConfig(sql);
     if (!config) return null;
     const html = await createReportHtml(sql, config, {

@@ -63,13 +63,15 @@ export function useBillingActions(onUnsuccessful: (outcome: UnsuccessfulOutcome)
   // A response that arrives after the timeout still stores its entitlement.
   function sendRequest(request: BillingRequest): Promise<BillingOutcome> {
     return request.type === 'purchase'
-      ? rejectAfterTimeout(purchasePlan(request.planId), PURCHASE_TIMEOUT_MS).catch(() => 'purchaseFailed')
+      ? runWithSystemUi(() => rejectAfterTimeout(purchasePlan(request.planId), PURCHASE_TIMEOUT_MS)).catch(
+          () => 'purchaseFailed',
+        )
       : rejectAfterTimeout(restorePurchases(), RESTORE_TIMEOUT_MS).catch(() => 'restoreFailed');
   }
 
   const { run, isPending } = useAction(async (request: BillingRequest) => {
     setRequestType(request.type);
-    const outcome = await runWithSystemUi(() => sendRequest(request));
+    const outcome = await sendRequest(request);
     if (outcome !== 'activated') return onUnsuccessful(outcome);
     haptics.playSuccess();
     showToast({ message: BILLING_OUTCOME_MESSAGES.activated });

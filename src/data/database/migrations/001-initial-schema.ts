@@ -78,7 +78,6 @@ CREATE TABLE garments (
 CREATE TABLE wear_timer (
   id TEXT PRIMARY KEY,
   startedAt TEXT NOT NULL,
-  timeZone TEXT NOT NULL,
   garmentId TEXT NOT NULL,
   garment TEXT NOT NULL,
   area TEXT NOT NULL

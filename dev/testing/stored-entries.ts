@@ -1,0 +1,14 @@
+import { listCareEntries } from '@/data/care/care-repository';
+import { listCheckIns } from '@/data/check-ins/check-in-repository';
+import { MAX_DAY } from '@/data/dates/days';
+import type { LaunchedApp } from './launch-app';
+
+const ALL_DAYS = { start: '1970-01-01', end: MAX_DAY };
+
+export function listStoredCheckIns(app: LaunchedApp) {
+  return app.readDatabase((sql) => listCheckIns(sql, ALL_DAYS));
+}
+
+export function listStoredCareEntries(app: LaunchedApp) {
+  return app.readDatabase((sql) => listCareEntries(sql, ALL_DAYS));
+}
