@@ -74,7 +74,7 @@ test('compression is a factor', () => {
 
 test('each factor keeps only its highest score', () => {
   const observations = findTestObservations([
-    ...repeat<Partial<SymptomEntry>>(3, { pain: 5, fatigue: 9, triggers: ['heat'] }),
+    ...repeatValue<Partial<SymptomEntry>>(3, { pain: 5, fatigue: 9, triggers: ['heat'] }),
     ...repeatValue(3, { pain: 2, fatigue: 2 }),
   ]);
 
@@ -83,7 +83,11 @@ test('each factor keeps only its highest score', () => {
 
 test('ties go by factor, then by symptom, and three are kept', () => {
   const observations = findTestObservations([
-    ...repeat<Partial<SymptomEntry>>(3, { swelling: 8, energy: 8, triggers: ['cycle', 'stress', 'travel', 'heat'] }),
+    ...repeatValue<Partial<SymptomEntry>>(3, {
+      swelling: 8,
+      energy: 8,
+      triggers: ['cycle', 'stress', 'travel', 'heat'],
+    }),
     ...repeatValue(3, { swelling: 2, energy: 2 }),
   ]);
 
@@ -96,7 +100,7 @@ test('ties go by factor, then by symptom, and three are kept', () => {
 
 test('impact and mood have no prompts', () => {
   const observations = findTestObservations([
-    ...repeat<Partial<SymptomEntry>>(5, { impact: 9, mood: 1, triggers: ['heat'] }),
+    ...repeatValue<Partial<SymptomEntry>>(5, { impact: 9, mood: 1, triggers: ['heat'] }),
     ...repeatValue(5, { impact: 1, mood: 5 }),
   ]);
 
