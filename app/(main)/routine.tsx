@@ -15,7 +15,7 @@ export default function RoutineScreen(): ReactNode {
   const catalog = useRemoteCatalog();
   const storedQuery = useStoredRoutines();
   const stored = storedQuery.data;
-  const items = stored ? listLibraryItems(catalog, stored) : [];
+  const items = stored ? listLibraryItems(catalog.routines, stored) : [];
   const item = items.find(({ routine }) => routine.id === id);
 
   if (item) return <RoutineFlow key={id} item={item} catalog={catalog} />;

@@ -196,3 +196,14 @@ test('no request carries anything from the user’s records', async () => {
   expect(routineServer.downloadedUrls).toEqual([ELEVATED_ROUTINE.thumbUrl, ELEVATED_ROUTINE.videoUrl]);
   expect(videoPlayers.map((player) => player.state.uri)).toEqual([SEATED_ROUTINE.videoUrl]);
 });
+
+test('the catalog is not requested before the tab is visited', async () => {
+  const services = createFakeServices();
+  const listRoutines = jest.spyOn(services.catalogClient, 'listRoutines');
+  await launchApp({ services });
+
+  await advanceTimers(5000);
+  await setAppState(services, 'active');
+
+  expect(listRoutines).not.toHaveBeenCalled();
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RoutineList } from '@/components/routines/routine-list';
 import { SettingsButton } from '@/components/shell/settings-button';
@@ -8,7 +9,8 @@ import { useRemoteCatalog } from '@/store/routines/catalog';
 import { useStoredRoutines } from '@/store/routines/library';
 
 export default function RoutinesScreen(): ReactNode {
-  const catalog = useRemoteCatalog();
+  // The tab is rendered ahead of its first visit, which must not request the catalog.
+  const catalog = useRemoteCatalog(useIsFocused());
   const storedQuery = useStoredRoutines();
   return (
     <Screen isTab>

@@ -1,5 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import type { LibraryItem } from '@/data/routines/library';
@@ -11,7 +12,13 @@ import { Touchable } from '../ui/touchable';
 import { MediaFrame, Thumbnail } from './media-frame';
 import { openRoutine } from './open-routine';
 
-export function FeaturedRoutine({ item, isLastPlayed }: { item: LibraryItem; isLastPlayed: boolean }): ReactNode {
+export const FeaturedRoutine = memo(function FeaturedRoutine({
+  item,
+  isLastPlayed,
+}: {
+  item: LibraryItem;
+  isLastPlayed: boolean;
+}): ReactNode {
   const styles = useStyles();
   const { routine, media } = item;
   const overline = isLastPlayed ? 'Last played' : 'A gentle start';
@@ -33,7 +40,7 @@ export function FeaturedRoutine({ item, isLastPlayed }: { item: LibraryItem; isL
       </MediaFrame>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },

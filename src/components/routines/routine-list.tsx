@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { Fragment, useEffect, type ReactNode } from 'react';
+import { Fragment, useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ROUTINE_CATEGORY_LABELS } from '@/constants/routines';
 import { SPACING } from '@/constants/theme';
@@ -27,7 +27,8 @@ export function RoutineList({ catalog, stored }: { catalog: RemoteCatalog; store
     if (isFocused) deleteOrphanFiles();
   }, [isFocused, deleteOrphanFiles, stored.downloads]);
 
-  const items = listLibraryItems(catalog, stored);
+  const { routines } = catalog;
+  const items = useMemo(() => listLibraryItems(routines, stored), [routines, stored]);
   if (items.length === 0) {
     return (
       <CatalogFallback catalog={catalog}>

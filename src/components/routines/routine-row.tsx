@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { joinDetails } from '@/data/format/descriptions';
@@ -18,7 +19,7 @@ interface RoutineRowProps {
   isReachable: boolean;
 }
 
-export function RoutineRow({ item, isLocked, isReachable }: RoutineRowProps): ReactNode {
+export const RoutineRow = memo(function RoutineRow({ item, isLocked, isReachable }: RoutineRowProps): ReactNode {
   const { routine, media } = item;
   const hasLargeText = useHasLargeText();
   return (
@@ -36,7 +37,7 @@ export function RoutineRow({ item, isLocked, isReachable }: RoutineRowProps): Re
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -1,12 +1,12 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { COLORS, type Colors } from '@/constants/theme';
 
-function useThemeName(): keyof typeof COLORS {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
+/** `AppFrame` provides this, so that each text and icon needs no subscription to the system's color scheme. */
+export const ThemeContext = createContext<keyof typeof COLORS>('light');
 
 export function useColors(): Colors {
-  return COLORS[useThemeName()];
+  return COLORS[use(ThemeContext)];
 }
 
 /** Builds a style sheet for each theme, and returns the hook that picks the current one. */
@@ -18,6 +18,6 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
     dark: StyleSheet.create(createStyles(COLORS.dark)),
   };
   return function useStyles() {
-    return stylesByTheme[useThemeName()];
+    return stylesByTheme[use(ThemeContext)];
   };
 }

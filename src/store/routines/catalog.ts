@@ -18,8 +18,11 @@ export interface RemoteCatalog {
   refreshCatalog: () => void;
 }
 
-/** Requests the catalog and caches it: on mount and on foreground if stale, and whenever the connection changes. */
-export function useRemoteCatalog(): RemoteCatalog {
+/**
+ * Requests the catalog and caches it, only while `isEnabled`: when enabled and on foreground if it is stale,
+ * and whenever the connection changes.
+ */
+export function useRemoteCatalog(isEnabled = true): RemoteCatalog {
   const { catalogClient, crashReporter, network } = useServices();
   const queryClient = useQueryClient();
   const write = useWrite();
@@ -31,17 +34,23 @@ export function useRemoteCatalog(): RemoteCatalog {
       await write((sql) => saveCachedRoutines(sql, routines)).catch(crashReporter.reportError);
       return routines;
     },
+    enabled: isEnabled,
     staleTime: CATALOG_STALE_TIME_MS,
   });
   const refreshCatalog = useCallback(() => void refetch({ cancelRefetch: false }), [refetch]);
 
-  useEffect(
+  useEffect(() => {
+    const filter = { queryKey: CATALOG_QUERY_KEY };
     // A request in flight says nothing about the new connection, so it is cancelled first.
-    () => network.subscribe(() => void queryClient.cancelQueries({ queryKey: CATALOG_QUERY_KEY }).then(refreshCatalog)),
-    [network, queryClient, refreshCatalog],
-  );
+    return network.subscribe(
+      () =>
+        void queryClient
+          .cancelQueries(filter)
+          .then(() => queryClient.invalidateQueries(filter, { cancelRefetch: false })),
+    );
+  }, [network, queryClient]);
   useOnForeground(() => {
-    if (isStale || isError) refreshCatalog();
+    if (isEnabled && (isStale || isError)) refreshCatalog();
   });
 
   // A query without data leaves the error state while it retries.

@@ -6,7 +6,6 @@ import type { Routine } from '@/data/routines/routine';
 import { listCachedRoutines, listDownloads } from '@/data/routines/routine-repository';
 import { useDatabaseQuery } from '../queries';
 import { useServices } from '../services';
-import type { RemoteCatalog } from './catalog';
 
 export interface StoredRoutines {
   cachedRoutines: Routine[];
@@ -33,6 +32,6 @@ export function useStoredRoutines(): UseQueryResult<StoredRoutines> {
 }
 
 /** The cached catalog applies until the server has replied. */
-export function listLibraryItems(catalog: RemoteCatalog, stored: StoredRoutines): LibraryItem[] {
-  return buildLibrary(catalog.routines ?? stored.cachedRoutines, stored.downloads);
+export function listLibraryItems(remoteRoutines: Routine[] | undefined, stored: StoredRoutines): LibraryItem[] {
+  return buildLibrary(remoteRoutines ?? stored.cachedRoutines, stored.downloads);
 }
