@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MAX_RATING } from '@/constants/limits';
 import { RADII } from '@/constants/theme';
+import { Deferred } from '../ui/deferred';
 import { createThemedStyles } from '../ui/theme';
 
 export const THUMB_SIZE = 28;
@@ -16,9 +17,11 @@ export function RatingTrack({ value }: { value: number | null }): ReactNode {
     <View style={styles.track}>
       {/* The thumb's center travels along this inset view. */}
       <View style={styles.travel}>
-        {TICK_VALUES.map((tickValue) => (
-          <View key={tickValue} style={styles.tick} />
-        ))}
+        <Deferred>
+          {TICK_VALUES.map((tickValue) => (
+            <View key={tickValue} style={styles.tick} />
+          ))}
+        </Deferred>
         {value !== null && <View style={[styles.fill, { right: `${100 - percent}%` }]} />}
         <View style={[styles.thumb, value === null && styles.unratedThumb, { left: `${percent}%` }]} />
       </View>

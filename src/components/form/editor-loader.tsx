@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Header } from '../ui/header';
-import { QueryView } from '../ui/query-view';
+import { LoadingState, QueryView } from '../ui/query-view';
 import { Screen } from '../ui/screen';
 import { useCloseScreen } from '../ui/use-close-screen';
 
@@ -17,9 +17,11 @@ interface EditorLoaderProps<Data> {
 /** Renders an editor once its initial values have loaded. */
 export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps<Data>): ReactNode {
   const closeScreen = useCloseScreen();
+  // The values load within a frame or two, so a header drawn now would only delay the editor's own.
+  if (query.isPending) return <LoadingState />;
   if (query.data) return children(query.data);
   return (
-    <Screen header={<Header leading="close" title={title} />} isScrollable={!query.isPending}>
+    <Screen header={<Header leading="close" title={title} />}>
       <QueryView query={query}>
         {() => (
           <EmptyState

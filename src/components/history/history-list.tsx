@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import type { HistoryPageRequest } from '@/data/history/history-repository';
 import { useHistoryDays } from '@/store/history';
 import { LoadErrorState, LoadingState } from '../ui/query-view';
+import { useHasBeenFocused } from '../ui/use-has-been-focused';
 import { DaySection } from './day-section';
 
 interface HistoryListProps {
@@ -34,6 +35,8 @@ export function HistoryList({
     refetch,
   } = useHistoryDays(request);
 
+  const hasBeenFocused = useDeferredValue(useHasBeenFocused());
+
   function renderStatus(): ReactNode {
     if (isError) return <LoadErrorState onRetry={() => void refetch()} />;
     if (!days || (isPlaceholderData && days.length === 0)) return <LoadingState />;
@@ -50,7 +53,7 @@ export function HistoryList({
       onEndReached={() => !replacement && hasNextPage && !isFetching && void fetchNextPage()}
       initialNumToRender={1}
       maxToRenderPerBatch={3}
-      windowSize={7}
+      windowSize={hasBeenFocused ? 7 : 1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + SPACING.md }]}
