@@ -10,7 +10,7 @@ import { useNextAppointment } from '@/store/care';
 
 export default function AppointmentScreen(): ReactNode {
   return (
-    <Screen header={<Header title="Your next appointment" />}>
+    <Screen header={<Header title="Next appointment" />}>
       <QueryView query={useNextAppointment()}>
         {(appointment) =>
           appointment ? (

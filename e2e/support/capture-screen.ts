@@ -3,6 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 const LARGE_FONT_SCALE = 2;
 const MAX_SCREENSHOT_HEIGHT = 3200;
+const MAX_RESIZE_COUNT = 3;
 const LAYOUT_SETTLE_MS = 350;
 
 /** Runs in the page. The browser has no font scale, so this applies one as a phone does, up to each text's limit. */
@@ -34,6 +35,17 @@ function measureOverflow() {
   return Math.max(0, ...scrollViews.map((element) => element.scrollHeight - element.clientHeight));
 }
 
+/** Repeats, because some artwork grows with the window. */
+async function fitViewportToContent(page: Page) {
+  for (let round = 0; round < MAX_RESIZE_COUNT; round += 1) {
+    const { width, height } = page.viewportSize()!;
+    const fittedHeight = Math.min(MAX_SCREENSHOT_HEIGHT, height + (await page.evaluate(measureOverflow)));
+    if (fittedHeight === height) return;
+    await page.setViewportSize({ width, height: fittedHeight });
+    await page.waitForTimeout(LAYOUT_SETTLE_MS);
+  }
+}
+
 async function expectAccessible(page: Page) {
   // A phone has no keyboard focus to scroll with, and no document outside the app.
   const { violations } = await new AxeBuilder({ page })
@@ -53,11 +65,7 @@ export async function captureScreen(page: Page, name: string, { isFullLength = t
   const viewport = page.viewportSize()!;
   await page.waitForTimeout(LAYOUT_SETTLE_MS);
   if (projectName === 'large-text') await page.evaluate(scaleText, LARGE_FONT_SCALE);
-  const overflow = isFullLength ? await page.evaluate(measureOverflow) : 0;
-  if (overflow > 0) {
-    await page.setViewportSize({ ...viewport, height: Math.min(MAX_SCREENSHOT_HEIGHT, viewport.height + overflow) });
-    await page.waitForTimeout(LAYOUT_SETTLE_MS);
-  }
+  if (isFullLength) await fitViewportToContent(page);
   await page.screenshot({ path: `build/screenshots/${name}.${projectName}.png` });
   if (projectName === 'light' || projectName === 'dark') await expectAccessible(page);
   await page.setViewportSize(viewport);

@@ -1,4 +1,11 @@
-import { keepPreviousData, useQuery, useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  usePrefetchQuery,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
 import type { SqlTask } from '@/data/database/database';
 import { useDatabase } from './database';
@@ -24,12 +31,15 @@ export function useDatabaseQuery<Result>(key: QueryKey, task: SqlTask<Result>): 
 export function useDatabaseSnapshot<Result>(key: QueryKey, task: SqlTask<Result>): UseQueryResult<Result> {
   const database = useDatabase();
   const mountId = useId();
-  return useQuery({
+  const options = {
     queryKey: ['snapshot', mountId, ...key],
     queryFn: () => database.read(task),
     gcTime: 0,
     meta: { reportsErrors: true },
-  });
+  };
+  // This starts the read during the first render, where `useQuery` would wait for its effect.
+  usePrefetchQuery(options);
+  return useQuery(options);
 }
 
 /** After each write, reloads the open queries and drops the closed ones, so no screen shows stale data. */

@@ -14,7 +14,7 @@ export default function GarmentScreen(): ReactNode {
       {({ draft, isStored }) => (
         <Editor
           title="Garment"
-          subtitle={isStored ? undefined : 'Save it once, then time it with a tap'}
+          subtitle={isStored ? undefined : 'For the wear timer'}
           initialDraft={draft}
           saveLabel="Save garment"
           onSave={save}

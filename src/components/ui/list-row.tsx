@@ -40,7 +40,7 @@ export function ListRow({
       {icon && tone && <IconTile icon={icon} tone={tone} />}
       {icon && !tone && <Icon source={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, Boolean(subtitle) && styles.textsWithSubtitle]}>
           <Text variant={tone ? 'bodyStrong' : 'body'} color={isDestructive ? 'danger' : 'text'}>
             {title}
           </Text>
@@ -77,5 +77,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '52%' },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  // A long subtitle wraps beside the control instead of pushing it to the next line.
+  textsWithSubtitle: { flexBasis: '52%' },
 });
