@@ -18,12 +18,24 @@ export function describeLastExport(lastExportedAt: string | null, { today, timeZ
 export async function needsExportSuggestion(sql: Sql, { today, timeZone }: LocalDay): Promise<boolean> {
   const { lastExportedAt, exportSuggestionDismissedOn } = await getSettings(sql);
   const exportDay = lastExportedAt === null ? '' : toLocalDay(lastExportedAt, timeZone);
-  // Each limit keeps the cost constant, however much was never exported.
-  const days = await sql.getAllAsync(
-    `SELECT * FROM (SELECT date FROM symptom_entries WHERE date > ?1 AND date <= ?2 LIMIT ?3)
-     UNION SELECT * FROM (SELECT DISTINCT startDate FROM flares WHERE startDate > ?1 AND startDate <= ?2 LIMIT ?3)
-     UNION SELECT * FROM (SELECT DISTINCT day FROM care_entries WHERE day > ?1 AND day <= ?2 LIMIT ?3)`,
-    [getLaterDay(exportDay, exportSuggestionDismissedOn ?? ''), today, EXPORT_SUGGESTION_DAY_COUNT],
+  const parameters = [getLaterDay(exportDay, exportSuggestionDismissedOn ?? ''), today, EXPORT_SUGGESTION_DAY_COUNT];
+
+  async function hasEnoughDays(dayQuery: string): Promise<boolean> {
+    const [row] = await sql.getAllAsync<{ dayCount: number }>(
+      `SELECT count(*) AS dayCount FROM (${dayQuery} LIMIT ?3)`,
+      parameters,
+    );
+    return row?.dayCount === EXPORT_SUGGESTION_DAY_COUNT;
+  }
+
+  // Check-ins alone often decide it. ORDER BY makes SQLite merge the three indexes and stop at the limit.
+  const checkInDays = 'SELECT date FROM symptom_entries WHERE date > ?1 AND date <= ?2';
+  return (
+    (await hasEnoughDays(checkInDays)) ||
+    hasEnoughDays(
+      `${checkInDays}
+       UNION SELECT startDate FROM flares WHERE startDate > ?1 AND startDate <= ?2
+       UNION SELECT day FROM care_entries WHERE day > ?1 AND day <= ?2 ORDER BY 1`,
+    )
   );
-  return days.length >= EXPORT_SUGGESTION_DAY_COUNT;
 }

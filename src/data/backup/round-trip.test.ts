@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { generateSampleRecords } from '@dev/sample-data/sample-records';
 import { createFakePickedFile } from '@dev/stand-ins/fake-file-storage';
 import { conflictingBackupArbitrary, consistentBackupArbitrary } from '@dev/testing/backup-arbitraries';
 import { readAllData } from '@dev/testing/backups';
@@ -69,4 +70,10 @@ test('every table is in the backup, or is known to hold nothing that the user ma
   expect(new Set(tables.map((table) => table.name))).toEqual(
     new Set([...backupTableNames, 'settings', 'routine_catalog', 'routine_downloads']),
   );
+});
+
+test('ten years of entries restore whole', async () => {
+  const data = await readAllData(await openTestDatabase(generateSampleRecords(NOW.today, 3653)));
+
+  expect(await restoreJson(await openTestDatabase(), JSON.stringify(data))).toEqual(data);
 });

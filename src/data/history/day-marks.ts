@@ -11,24 +11,18 @@ export interface DayMarks {
   hasCare: boolean;
 }
 
-async function selectDays(sql: Sql, query: string, range: DayRange): Promise<Set<Day>> {
-  const rows = await sql.getAllAsync<{ day: Day }>(query, [range.start, range.end]);
-  return new Set(rows.map((row) => row.day));
-}
-
 /** Returns one item for each day of `range`. */
 export async function listDayMarks(sql: Sql, range: DayRange, today: Day): Promise<DayMarks[]> {
-  const checkInDays = await selectDays(
-    sql,
-    'SELECT date AS day FROM symptom_entries WHERE date BETWEEN ? AND ?',
-    range,
+  const rows = await sql.getAllAsync<{ day: Day; isCheckIn: number }>(
+    `SELECT date AS day, 1 AS isCheckIn FROM symptom_entries WHERE date BETWEEN ?1 AND ?2
+     UNION ALL SELECT DISTINCT day, 0 FROM care_entries WHERE day BETWEEN ?1 AND ?2`,
+    [range.start, range.end],
   );
-  const careDays = await selectDays(sql, 'SELECT DISTINCT day FROM care_entries WHERE day BETWEEN ? AND ?', range);
   const flareRanges = (await listFlares(sql, range, today)).map((flare) => getFlareRange(flare, today));
   return listDays(range).map((day) => ({
     day,
-    hasCheckIn: checkInDays.has(day),
+    hasCheckIn: rows.some((row) => row.day === day && row.isCheckIn === 1),
     hasFlare: flareRanges.some((flareRange) => isDayInRange(day, flareRange)),
-    hasCare: careDays.has(day),
+    hasCare: rows.some((row) => row.day === day && row.isCheckIn === 0),
   }));
 }

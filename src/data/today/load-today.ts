@@ -2,7 +2,7 @@ import { DAYS_PER_WEEK } from '@/constants/units';
 import { getNextAppointment } from '../care/appointment-repository';
 import type { CareEntry } from '../care/care-entry';
 import { sumCompressionHours } from '../care/care-repository';
-import { getCheckIn } from '../check-ins/check-in-repository';
+import { listCheckIns } from '../check-ins/check-in-repository';
 import { copyCheckIn, type SymptomEntry } from '../check-ins/symptom-entry';
 import type { Sql } from '../database/database';
 import { addDays, getRangeEndingOn } from '../dates/days';
@@ -28,11 +28,11 @@ export interface TodayData {
 
 export async function loadToday(sql: Sql, now: LocalDateTime): Promise<TodayData> {
   const today = getDay(now);
-  const yesterdayCheckIn = await getCheckIn(sql, addDays(today, -1));
+  const checkIns = await listCheckIns(sql, { start: addDays(today, -1), end: today });
   return {
     week: await listDayMarks(sql, getRangeEndingOn(today, DAYS_PER_WEEK), today),
-    checkIn: await getCheckIn(sql, today),
-    canCopyYesterday: yesterdayCheckIn !== null && copyCheckIn(yesterdayCheckIn) !== null,
+    checkIn: checkIns.find((entry) => entry.date === today) ?? null,
+    canCopyYesterday: checkIns.some((entry) => entry.date < today && copyCheckIn(entry) !== null),
     activeFlare: await getActiveFlare(sql),
     garments: await listGarmentsInUse(sql, today),
     wearTimer: await getWearTimer(sql),
