@@ -14,7 +14,7 @@ interface HistoryViewState {
   selection: Selection;
   setFilter: (filter: HistoryFilter) => void;
   setSelection: (selection: Selection) => void;
-  /** Changes the filter and the selection only if they would hide `flare`. */
+  /** Shows the month that `flare` started in, unless it covers the selected day, and drops a filter that hides it. */
   revealFlare: (flare: Flare, today: Day) => void;
 }
 

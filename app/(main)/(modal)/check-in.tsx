@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { CheckInFields } from '@/components/check-in/check-in-fields';
 import { Editor, ENTRY_DELETION_MESSAGE } from '@/components/form/editor';
 import { EditorLoader } from '@/components/form/editor-loader';
-import { isSameYear } from '@/data/dates/days';
+import { describeLongDay } from '@/data/format/descriptions';
 import { useCheckInEditor } from '@/store/check-ins';
 import { useDateFormatter } from '@/store/formatting';
 import { useToday } from '@/store/now';
@@ -17,7 +17,7 @@ export default function CheckInScreen(): ReactNode {
       {({ day, storedId, draft }) => (
         <Editor
           title="Check-in"
-          subtitle={isSameYear(day, today) ? formatter.formatLongDay(day) : formatter.formatLongDate(day)}
+          subtitle={describeLongDay(day, today, formatter)}
           initialDraft={draft}
           saveLabel="Save check-in"
           onSave={(editedDraft) => save({ day, storedId, draft }, editedDraft)}

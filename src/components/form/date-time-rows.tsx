@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { isSameYear, type Day } from '@/data/dates/days';
-import { getDay, getTime, joinDayAndTime, type Time } from '@/data/dates/local-time';
+import { getTime, joinDayAndTime, type Time } from '@/data/dates/local-time';
 import { useDateFormatter } from '@/store/formatting';
 import { useToday } from '@/store/now';
 import { PickerRow } from './picker-row';
 import { useDateTimePicker } from './use-date-time-picker';
+import { useDayPicker } from './use-day-picker';
 
-/** A daylight saving change never skips this time, so the picker opens on the intended day. */
-export const PICKER_TIME: Time = '12:00';
 /** No time zone changes its offset on this day, so every time exists. */
 const PICKER_DAY: Day = '2001-01-10';
 
@@ -36,12 +35,11 @@ export function DateRow({
 }: DateRowProps): ReactNode {
   const today = useToday();
   const formatter = useDateFormatter();
-  const { openPicker, pickerSheet } = useDateTimePicker({
+  const { openPicker, pickerSheet } = useDayPicker({
     title: label,
-    mode: 'date',
-    value: joinDayAndTime(value ?? today, PICKER_TIME),
+    day: value ?? today,
     maximumDay,
-    onPick: (picked) => onChange(getDay(picked)),
+    onPick: onChange,
   });
   const formatDay = (day: Day): string =>
     alwaysShowsYear || !isSameYear(day, today) ? formatter.formatDate(day) : formatter.formatShortDay(day);

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
-import { addDays, isSameYear, type Day } from '@/data/dates/days';
+import { addDays, type Day } from '@/data/dates/days';
 import type { DateFormatter } from '@/data/format/date-formatter';
+import { describeLongDay } from '@/data/format/descriptions';
 import type { HistoryDay } from '@/data/history/history-repository';
 import { useDateFormatter } from '@/store/formatting';
 import { useToday } from '@/store/now';
@@ -14,7 +15,7 @@ import { CareRow, CheckInRow, FlareRow } from './entry-rows';
 function describeDay(day: Day, today: Day, formatter: DateFormatter): string {
   if (day === today) return 'Today';
   if (day === addDays(today, -1)) return 'Yesterday';
-  const label = isSameYear(day, today) ? formatter.formatLongDay(day) : formatter.formatLongDate(day);
+  const label = describeLongDay(day, today, formatter);
   return day > today ? `${label} · Coming up` : label;
 }
 

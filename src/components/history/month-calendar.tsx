@@ -5,13 +5,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GRID_MAX_FONT_SCALE, SIZES, SPACING } from '@/constants/theme';
 import { addMonths, getMonthRange, listDays, type Day } from '@/data/dates/days';
-import { getDay, joinDayAndTime } from '@/data/dates/local-time';
 import { arrangeInWeeks } from '@/data/history/month-grid';
 import { useDateFormatter } from '@/store/formatting';
 import { useMonthMarks } from '@/store/history';
 import { useServices } from '@/store/services';
-import { PICKER_TIME } from '../form/date-time-rows';
-import { useDateTimePicker } from '../form/use-date-time-picker';
+import { useDayPicker } from '../form/use-day-picker';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
@@ -34,11 +32,10 @@ export function MonthCalendar({ month, selectedDay, onChangeMonth, onSelectDay }
   const { locale } = useServices();
   const formatter = useDateFormatter();
   const marksQuery = useMonthMarks(month);
-  const { openPicker, pickerSheet } = useDateTimePicker({
+  const { openPicker, pickerSheet } = useDayPicker({
     title: 'Go to a day',
-    mode: 'date',
-    value: joinDayAndTime(selectedDay ?? month, PICKER_TIME),
-    onPick: (picked) => onSelectDay(getDay(picked)),
+    day: selectedDay ?? month,
+    onPick: onSelectDay,
   });
 
   // Without its marks the grid would be drawn twice, so it waits for them unless they fail to load.

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { FLARE_FOLLOW_UP_DAY } from '@/constants/limits';
 import { SIZES, SPACING } from '@/constants/theme';
 import { countDays } from '@/data/dates/days';
-import { getDay, joinDayAndTime } from '@/data/dates/local-time';
 import { getFlareRange, type Flare } from '@/data/flares/flare';
 import { describeFlare } from '@/data/format/descriptions';
 import { useAction } from '@/store/actions';
@@ -12,8 +11,7 @@ import { useConfirm } from '@/store/confirmation';
 import { useEaseFlare } from '@/store/flares';
 import { useDateFormatter } from '@/store/formatting';
 import { useToday } from '@/store/now';
-import { PICKER_TIME } from '../form/date-time-rows';
-import { useDateTimePicker } from '../form/use-date-time-picker';
+import { useDayPicker } from '../form/use-day-picker';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { FLARE_ICON } from '../ui/entry-icons';
@@ -25,12 +23,11 @@ function FollowUp({ flare }: { flare: Flare }): ReactNode {
   const styles = useStyles();
   const today = useToday();
   const easing = useEaseFlare(flare);
-  const { openPicker, pickerSheet } = useDateTimePicker({
+  const { openPicker, pickerSheet } = useDayPicker({
     title: 'The day it eased',
-    mode: 'date',
-    value: joinDayAndTime(today, PICKER_TIME),
+    day: today,
     maximumDay: today,
-    onPick: (picked) => easing.run(getDay(picked)),
+    onPick: easing.run,
   });
   return (
     <View style={styles.row}>

@@ -1,8 +1,10 @@
 import { AREA_LABELS, TRIGGER_LABELS } from '@/constants/labels';
 import { MAX_LEVEL } from '@/constants/limits';
 import type { Trigger } from '@/constants/vocabulary';
+import { isSameYear, type Day } from '../dates/days';
 import type { AreaMark } from '../field-schemas';
 import type { Flare } from '../flares/flare';
+import type { DateFormatter } from './date-formatter';
 
 /** Joins the present `parts` with a middle dot. */
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
@@ -27,4 +29,9 @@ export function describeTriggers(triggers: readonly Trigger[], otherTrigger: str
 /** The triggers of `flare`, or its intensity if it has none. */
 export function describeFlare(flare: Flare): string {
   return describeTriggers(flare.triggers, flare.otherTrigger) || `Intensity ${flare.intensity} of ${MAX_LEVEL}`;
+}
+
+/** Tuesday 14 September, or 14 September 2019 when `day` is not in the year of `today`. */
+export function describeLongDay(day: Day, today: Day, formatter: DateFormatter): string {
+  return isSameYear(day, today) ? formatter.formatLongDay(day) : formatter.formatLongDate(day);
 }
