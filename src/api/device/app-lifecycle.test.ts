@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { deviceAppLifecycle } from './app-lifecycle';
 
-test('a listener receives each change of the app state', () => {
+test('subscribing registers the listener for the native change event', () => {
   const addListener = jest.spyOn(AppState, 'addEventListener');
   const listener = jest.fn();
 

@@ -35,10 +35,15 @@ test('deleting exports succeeds when there has been none', () => {
   expect(() => expoFileStorage.deleteExports()).not.toThrow();
 });
 
-test('the picker accepts every file type and gives the size and bytes', async () => {
+test('the picker accepts every file type', async () => {
+  await pickFile();
+
+  expect(File.pickFileAsync).toHaveBeenLastCalledWith({ mimeTypes: '*/*' });
+});
+
+test('a picked file has its size and bytes', async () => {
   const file = await pickFile();
 
-  expect(File.pickFileAsync).toHaveBeenCalledWith({ mimeTypes: '*/*' });
   expect(file?.sizeBytes).toBe(2);
   expect(Buffer.from(await file!.readBytes()).toString()).toBe('{}');
 });

@@ -19,7 +19,7 @@ test('playSuccess plays a light impact', () => {
   expect(impactAsync).toHaveBeenCalledWith(ImpactFeedbackStyle.Light);
 });
 
-test('a rejection is handled', async () => {
+test('feedback that fails leaves no unhandled rejection', async () => {
   const feedback = Promise.reject(new Error('No vibrator'));
   const catchRejection = jest.spyOn(feedback, 'catch');
   jest.mocked(impactAsync).mockReturnValueOnce(feedback);

@@ -17,10 +17,13 @@ test('the document is shown with scripts and the cache off', () => {
   });
 });
 
-test.each(['onError', 'onContentProcessDidTerminate', 'onRenderProcessGone'])('%s reports an error', (eventName) => {
-  const onError = jest.fn();
+test.each(['onError', 'onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  'the native event %s calls onError',
+  (eventName) => {
+    const onError = jest.fn();
 
-  renderWebView(onError)[eventName]();
+    renderWebView(onError)[eventName]();
 
-  expect(onError).toHaveBeenCalledTimes(1);
-});
+    expect(onError).toHaveBeenCalledTimes(1);
+  },
+);

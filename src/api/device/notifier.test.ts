@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { REMINDER_TYPES, SYMPTOMS } from '@/constants/vocabulary';
+import { REMINDER_TYPES, SYMPTOMS, type ReminderType } from '@/constants/vocabulary';
 import type { NotificationTrigger } from '@/data/reminders/notification-plan';
 import { createExpoNotifier } from './notifier';
 
@@ -21,14 +21,13 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 
+const HEALTH_TERM_PATTERN = new RegExp([...SYMPTOMS, 'flare', 'bruis', 'lipo?edema'].join('|'), 'i');
+
 const expoMock = jest.mocked(Notifications);
 
 beforeEach(() => jest.resetAllMocks());
 
-async function scheduleRequest(
-  trigger: NotificationTrigger,
-  reminderType: (typeof REMINDER_TYPES)[number] = 'checkin',
-) {
+async function scheduleRequest(trigger: NotificationTrigger, reminderType: ReminderType = 'checkin') {
   await createExpoNotifier().scheduleReminder({ id: 'notification-id', reminderType, time: '08:05', trigger });
   return expoMock.scheduleNotificationAsync.mock.calls[0][0];
 }
@@ -67,25 +66,29 @@ describe('scheduling', () => {
     expect(trigger).toEqual({ type: 'date', date: new Date(instant), channelId: 'reminders' });
   });
 
-  test.each(REMINDER_TYPES)('the content of %s names no symptom and no condition', async (reminderType) => {
+  test.each(REMINDER_TYPES)('the data of %s holds only its reminder type', async (reminderType) => {
     const { content } = await scheduleRequest({ type: 'daily' }, reminderType);
+
     expect(content.data).toEqual({ reminderType });
-    expect(JSON.stringify(content)).not.toMatch(
-      new RegExp([...SYMPTOMS, 'flare', 'bruis', 'lipo?edema'].join('|'), 'i'),
-    );
   });
 
-  test('lists the identifiers of scheduled requests', async () => {
+  test.each(REMINDER_TYPES)('the content of %s names no symptom and no condition', async (reminderType) => {
+    const { content } = await scheduleRequest({ type: 'daily' }, reminderType);
+
+    expect(JSON.stringify(content)).not.toMatch(HEALTH_TERM_PATTERN);
+  });
+
+  test('listScheduledIds returns the identifier of each scheduled request', async () => {
     expoMock.getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: 'a' }] as never);
     expect(await createExpoNotifier().listScheduledIds()).toEqual(['a']);
   });
 
-  test('cancels each id', async () => {
+  test('cancelNotifications cancels each id', async () => {
     await createExpoNotifier().cancelNotifications(['a', 'b']);
     expect(expoMock.cancelScheduledNotificationAsync.mock.calls).toEqual([['a'], ['b']]);
   });
 
-  test('dismisses delivered notifications', async () => {
+  test('dismissDeliveredNotifications dismisses all of them', async () => {
     await createExpoNotifier().dismissDeliveredNotifications();
     expect(expoMock.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
   });
@@ -124,12 +127,27 @@ describe('permission', () => {
 });
 
 describe('taps', () => {
-  test('the tap that launched the app is reported once and cleared', () => {
+  test('the tap that launched the app is reported on subscription', () => {
+    expoMock.getLastNotificationResponse.mockReturnValue(buildResponse('elevation'));
+
+    expect(subscribeToTaps().listener.mock.calls).toEqual([['elevation']]);
+  });
+
+  test('the tap that launched the app is cleared', () => {
+    expoMock.getLastNotificationResponse.mockReturnValue(buildResponse('elevation'));
+
+    subscribeToTaps();
+
+    expect(expoMock.clearLastNotificationResponse).toHaveBeenCalled();
+  });
+
+  test('a tap that arrives both as the last response and as an event is reported once', () => {
     expoMock.getLastNotificationResponse.mockReturnValue(buildResponse('elevation'));
     const { listener, emitResponse } = subscribeToTaps();
-    expect(expoMock.clearLastNotificationResponse).toHaveBeenCalled();
+
     emitResponse(buildResponse('elevation'));
-    expect(listener.mock.calls).toEqual([['elevation']]);
+
+    expect(listener).toHaveBeenCalledTimes(1);
   });
 
   test('each firing of a repeating notification is reported', () => {

@@ -21,8 +21,12 @@ function loadPlayer(replaceAsync = jest.fn(async () => undefined)) {
   return { player, nativePlayer, handlers, listener };
 }
 
-test('the player mixes with other audio and keeps the screen on', () => {
-  expect(loadPlayer().nativePlayer).toMatchObject({ audioMixingMode: 'mixWithOthers', keepScreenOnWhilePlaying: true });
+test('the player mixes with other audio', () => {
+  expect(loadPlayer().nativePlayer).toMatchObject({ audioMixingMode: 'mixWithOthers' });
+});
+
+test('the player keeps the screen on while it plays', () => {
+  expect(loadPlayer().nativePlayer).toMatchObject({ keepScreenOnWhilePlaying: true });
 });
 
 test('loadSource replaces the native source', () => {
@@ -65,11 +69,18 @@ test('the view shows the player without native controls', () => {
   expect(jest.mocked(VideoView).mock.calls[0][0]).toMatchObject({ player: nativePlayer, nativeControls: false });
 });
 
-test('release removes the listeners and releases the native player', () => {
-  const { player, nativePlayer, handlers } = loadPlayer();
+test('release removes the native listeners', () => {
+  const { player, handlers } = loadPlayer();
 
   player.release();
 
   expect(handlers.size).toBe(0);
+});
+
+test('release frees the native player', () => {
+  const { player, nativePlayer } = loadPlayer();
+
+  player.release();
+
   expect(nativePlayer.release).toHaveBeenCalled();
 });
