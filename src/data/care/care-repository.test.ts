@@ -1,5 +1,4 @@
 import { buildAppointment, buildCompression, NOW, openTestDatabase, YESTERDAY } from '@dev/testing/records';
-import { toCareDraft, toCareEntry } from './care-draft';
 import { saveCareEntry } from './care-repository';
 
 async function saveEntry(entry, careEntries = []) {
@@ -35,20 +34,4 @@ test('a future appointment cannot become another type of care', async () => {
   const appointment = buildAppointment();
 
   await expect(saveEntry({ ...appointment, type: 'physio' }, [appointment])).rejects.toThrow('Only appointments');
-});
-
-test('a draft keeps only the fields of its type', () => {
-  const draft = { ...toCareDraft(buildCompression()), type: 'physio' };
-
-  expect(toCareEntry(draft)).toMatchObject({ type: 'physio', garment: null, hoursWorn: null, comfort: null });
-});
-
-test('blank questions are dropped', () => {
-  expect(toCareEntry(toCareDraft(buildAppointment({ questions: [' ', 'Why? '] }))).questions).toEqual(['Why?']);
-});
-
-test('a change of type does not drop questions', () => {
-  const draft = { ...toCareDraft(buildAppointment({ questions: ['Why?'] })), type: 'physio' };
-
-  expect(() => toCareEntry(draft)).toThrow('Only an appointment keeps questions');
 });

@@ -19,7 +19,7 @@ test.each([
   expect(await saveDraft({ note })).toMatchObject({ note });
 });
 
-test('text after a NUL character is kept', async () => {
+test('a NUL character is removed without cutting the note short', async () => {
   expect(await saveDraft({ note: 'before\0after' })).toMatchObject({ note: 'beforeafter' });
 });
 
@@ -39,7 +39,7 @@ test('a new check-in in the future is refused', async () => {
   await expect(saveDraft({ pain: 1 }, { day: TOMORROW })).rejects.toThrow('can’t be in the future');
 });
 
-test('a note of only spaces leaves the check-in empty', async () => {
+test('a check-in with only spaces in its note is refused as empty', async () => {
   await expect(saveDraft({ note: '  ' })).rejects.toThrow('at least one thing');
 });
 

@@ -10,7 +10,7 @@ import {
   listDays,
 } from './days';
 
-const SEED = { seed: 2027 };
+const PARAMETERS = { seed: 2027 };
 const dayArbitrary = fc
   .date({ min: new Date('2000-01-01'), max: new Date('2060-12-31'), noInvalidDate: true })
   .map((date) => date.toISOString().slice(0, 10));
@@ -19,7 +19,7 @@ test('a 7-day range across the start of daylight saving is 9 to 15 March', () =>
   expect(getRangeEndingOn('2027-03-15', 7)).toEqual({ start: '2027-03-09', end: '2027-03-15' });
 });
 
-test('the day before 15 March 2027 is the 14th', () => {
+test('subtracting a day lands on the 23-hour day that starts daylight saving in the US', () => {
   expect(addDays('2027-03-15', -1)).toBe('2027-03-14');
 });
 
@@ -47,7 +47,7 @@ test('getDayDifference is the inverse of addDays', () => {
     fc.property(dayArbitrary, fc.integer({ min: -4000, max: 4000 }), (day, dayCount) => {
       expect(getDayDifference(day, addDays(day, dayCount))).toBe(dayCount);
     }),
-    SEED,
+    PARAMETERS,
   );
 });
 
@@ -57,6 +57,6 @@ test('a range lists each of its days once', () => {
       const range = getRangeEndingOn(day, dayCount);
       expect([new Set(listDays(range)).size, countDays(range)]).toEqual([dayCount, dayCount]);
     }),
-    SEED,
+    PARAMETERS,
   );
 });

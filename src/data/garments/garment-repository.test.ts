@@ -5,7 +5,7 @@ import { deleteGarment, listGarmentsInUse, listGarmentsWithUsage } from './garme
 const oldTights = buildGarment({ name: 'Tights', firstWornOn: '2026-01-01' });
 const newTights = buildGarment({ name: 'Tights', firstWornOn: '2026-12-01' });
 
-async function listDayCounts(careEntries) {
+async function countDaysWorn(careEntries) {
   const database = await openTestDatabase({ garments: [oldTights, newTights], careEntries });
   const [newUsage, oldUsage] = await database.read(listGarmentsWithUsage);
   return { new: newUsage.dayCount, old: oldUsage.dayCount };
@@ -14,11 +14,11 @@ async function listDayCounts(careEntries) {
 test('two entries on one day are one day worn', async () => {
   const careEntries = [buildCompression({ garmentId: newTights.id }), buildCompression({ garmentId: newTights.id })];
 
-  expect(await listDayCounts(careEntries)).toEqual({ new: 1, old: 0 });
+  expect(await countDaysWorn(careEntries)).toEqual({ new: 1, old: 0 });
 });
 
 test('a typed name counts for the garment of that name that was newest on the day', async () => {
-  expect(await listDayCounts([buildCompression({ garment: 'tights', date: '2026-06-01T08:00' })])).toEqual({
+  expect(await countDaysWorn([buildCompression({ garment: 'tights', date: '2026-06-01T08:00' })])).toEqual({
     new: 0,
     old: 1,
   });

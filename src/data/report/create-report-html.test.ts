@@ -1,25 +1,25 @@
 import { buildAppointment, buildCareEntry, buildCheckIn, buildCompression, buildFlare } from '@dev/testing/records';
 import { extractHeadings, extractRows, extractSection, extractText, renderReport } from '@dev/testing/report';
 
+const HEADINGS = [
+  'Questions for my appointment',
+  'Symptoms',
+  'Flares',
+  'Trigger counts',
+  'Compression',
+  'Care record',
+  'Care log',
+  'Notes',
+];
+
 test('the summaries come before the long lists', async () => {
-  expect(extractHeadings(await renderReport({}))).toEqual([
-    'Questions for my appointment',
-    'Symptoms',
-    'Flares',
-    'Trigger counts',
-    'Compression',
-    'Care record',
-    'Care log',
-    'Notes',
-  ]);
+  expect(extractHeadings(await renderReport({}))).toEqual(HEADINGS);
 });
 
-test('each selected section without data says so', async () => {
-  const html = await renderReport({});
+test.each(HEADINGS)('without data, the section "%s" says so', async (heading) => {
+  const section = extractSection(await renderReport({}), heading);
 
-  for (const heading of extractHeadings(html)) {
-    expect(extractText(extractSection(html, heading))).toMatch(/^No .* in this period\.$/);
-  }
+  expect(extractText(section)).toMatch(/^No .* in this period\.$/);
 });
 
 test('the tiles count check-ins, flare days, compression days and bruising', async () => {
@@ -34,12 +34,18 @@ test('the tiles count check-ins, flare days, compression days and bruising', asy
   );
 });
 
-test('a rating of 0 is printed with its day count, and unrated symptoms are named', async () => {
-  const text = extractText(await renderReport({ symptomEntries: [buildCheckIn({ pain: 0, impact: 7 })] }));
+describe('a check-in that rates only pain, as 0, and impact', () => {
+  const records = { symptomEntries: [buildCheckIn({ pain: 0, impact: 7 })] };
 
-  expect(text).toContain('Pain avg 0 over 1 day');
-  expect(text).toContain('Impact avg 7 over 1 day');
-  expect(text).toContain('Not rated: swelling, heaviness, tenderness, fatigue, energy, mood.');
+  test.each(['Pain avg 0 over 1 day', 'Impact avg 7 over 1 day'])('prints "%s"', async (expectedText) => {
+    expect(extractText(await renderReport(records))).toContain(expectedText);
+  });
+
+  test('names the other symptoms as not rated', async () => {
+    expect(extractText(await renderReport(records))).toContain(
+      'Not rated: swelling, heaviness, tenderness, fatigue, energy, mood.',
+    );
+  });
 });
 
 test.each([
@@ -95,24 +101,40 @@ test('each garment has its own average wear and comfort', async () => {
   ]);
 });
 
-test('notes are in date order, and that of an earlier flare has no date', async () => {
-  const html = await renderReport({
-    symptomEntries: [buildCheckIn({ date: '2027-01-06', note: 'Third' }), buildCheckIn({ note: ' \n' })],
-    flares: [buildFlare({ startDate: '2026-12-30', endDate: '2027-01-02', note: 'First' })],
-    careEntries: [buildCareEntry({ date: '2027-01-05T08:00', type: 'note', note: 'Second' })],
+describe('notes', () => {
+  const earlierFlare = buildFlare({ startDate: '2026-12-30', endDate: '2027-01-02', note: 'Earlier' });
+
+  async function renderNoteRows(records) {
+    return extractRows(extractSection(await renderReport(records), 'Notes')).slice(1);
+  }
+
+  test('the notes of all record types are in date order', async () => {
+    const rows = await renderNoteRows({
+      symptomEntries: [buildCheckIn({ date: '2027-01-06', note: 'Third' })],
+      flares: [earlierFlare],
+      careEntries: [buildCareEntry({ date: '2027-01-05T08:00', type: 'note', note: 'Second' })],
+    });
+
+    expect(rows).toEqual([
+      [expect.any(String), 'Earlier', 'Flare'],
+      ['5 Jan', 'Second', 'Note'],
+      ['6 Jan', 'Third', 'Check-in'],
+    ]);
   });
 
-  expect(extractRows(extractSection(html, 'Notes')).slice(1)).toEqual([
-    ['Before this period', 'First', 'Flare'],
-    ['5 Jan', 'Second', 'Note'],
-    ['6 Jan', 'Third', 'Check-in'],
-  ]);
-});
+  test('a note of only white space is left out', async () => {
+    expect(await renderNoteRows({ symptomEntries: [buildCheckIn({ note: ' \n' })] })).toEqual([]);
+  });
 
-test('the note of an earlier flare is left out with the flare list', async () => {
-  const flares = [buildFlare({ startDate: '2026-12-30', endDate: '2027-01-02', note: 'Earlier' })];
+  test('the note of a flare that began before the range has no date', async () => {
+    expect(await renderNoteRows({ flares: [earlierFlare] })).toEqual([['Before this period', 'Earlier', 'Flare']]);
+  });
 
-  expect(await renderReport({ flares }, { sections: ['notes'] })).toContain('No notes in this period.');
+  test('without the flare list, the note of a flare that began before the range is left out', async () => {
+    expect(await renderReport({ flares: [earlierFlare] }, { sections: ['notes'] })).toContain(
+      'No notes in this period.',
+    );
+  });
 });
 
 test('a suspected status is printed as self-reported', async () => {
@@ -125,7 +147,10 @@ test.each(['undisclosed', null] as const)('status %s is omitted', async (status)
   expect(await renderReport({}, { settings: { status } })).not.toMatch(/lipedema/i);
 });
 
-test('the style sheet leaves the margins to a printer that adds them', async () => {
+test('the style sheet sets the page margins by default', async () => {
   expect(await renderReport({})).toContain('@page');
+});
+
+test('the style sheet leaves the margins to a printer that adds them', async () => {
   expect(await renderReport({}, { context: { hasPrinterMargins: true } })).not.toContain('@page');
 });

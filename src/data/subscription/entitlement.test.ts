@@ -3,12 +3,17 @@ import { isEntitlementValid } from './entitlement';
 const ACTIVE_ENTITLEMENT = { active: true, checkedAt: '2027-01-12T09:41:00.000Z' };
 
 test.each([
-  ['at the time of the check', '2027-01-12T09:41:00.000Z', true],
-  ['exactly seven days after the check', '2027-01-19T09:41:00.000Z', true],
-  ['one millisecond later', '2027-01-19T09:41:00.001Z', false],
-  ['before the check', '2027-01-12T09:40:59.999Z', false],
-])('an active entitlement %s (%s) is valid: %s', (_description, now, expected) => {
-  expect(isEntitlementValid(ACTIVE_ENTITLEMENT, new Date(now))).toBe(expected);
+  ['at the time of the check', '2027-01-12T09:41:00.000Z'],
+  ['exactly seven days after the check', '2027-01-19T09:41:00.000Z'],
+])('an active entitlement is valid %s', (_description, now) => {
+  expect(isEntitlementValid(ACTIVE_ENTITLEMENT, new Date(now))).toBe(true);
+});
+
+test.each([
+  ['one millisecond before the check', '2027-01-12T09:40:59.999Z'],
+  ['seven days and one millisecond after the check', '2027-01-19T09:41:00.001Z'],
+])('an active entitlement is not valid %s', (_description, now) => {
+  expect(isEntitlementValid(ACTIVE_ENTITLEMENT, new Date(now))).toBe(false);
 });
 
 test('an inactive entitlement is not valid', () => {

@@ -19,7 +19,7 @@ test.each([
   ['symptomEntries', deleteCheckIn],
   ['flares', deleteFlare],
   ['careEntries', deleteCareEntry],
-] as const)('a record deleted from %s leaves no trace', async (key, deleteById) => {
+] as const)('after a deletion from %s, the trends equal those of the remaining records', async (key, deleteById) => {
   const property = fc.asyncProperty(recordsArbitrary, dayCountArbitrary, async (records, dayCount) => {
     const [deleted, ...remaining] = records[key];
     fc.pre(deleted !== undefined);

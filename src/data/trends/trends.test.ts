@@ -18,30 +18,22 @@ describe('series', () => {
   ];
 
   test('a day without a rating is a gap', () => {
-    expect(computeTestTrends({ checkIns }, january).series.pain.values).toEqual([
-      6,
-      null,
-      8,
-      null,
-      null,
-      null,
-      null,
-      2,
-    ]);
+    const { values } = computeTestTrends({ checkIns }, january).series.pain;
+
+    expect(values).toEqual([6, null, 8, null, null, null, null, 2]);
   });
 
   test('a moving average leaves gaps out instead of counting them as 0', () => {
     expect(computeTestTrends({ checkIns }, january).series.pain.movingAverages).toEqual([6, 6, 7, 7, 7, 7, 7, 5]);
   });
 
-  test('a moving average reaches back before the range and ends seven days after a rating', () => {
-    const { movingAverages } = computeTestTrends({ checkIns: [buildCheckIn({ date: '2027-01-01', pain: 6 })] }).series
-      .pain;
+  test('a rating before the range is in the moving average until six days after it', () => {
+    const trends = computeTestTrends({ checkIns: [buildCheckIn({ date: '2027-01-01', pain: 6 })] });
 
-    expect(movingAverages).toEqual([6, 6, null, null, null, null, null]);
+    expect(trends.series.pain.movingAverages).toEqual([6, 6, null, null, null, null, null]);
   });
 
-  test('0 is a value and null is not', () => {
+  test('the summary counts a rating of 0 and leaves out null', () => {
     const trends = computeTestTrends({
       checkIns: [
         buildCheckIn({ date: TODAY, impact: 0 }),
@@ -77,19 +69,33 @@ describe('flares', () => {
     expect(computeTestTrends({ flares }).triggerCounts).toMatchObject({ travel: 0, heat: 1 });
   });
 
-  test('overlapping flares share their days, and an active flare runs through today', () => {
+  test('overlapping flares form one span and count each day once', () => {
     const flares = [
       buildFlare({ startDate: '2027-01-06', endDate: '2027-01-07' }),
       buildFlare({ startDate: '2027-01-07', endDate: '2027-01-08' }),
-      buildFlare({ startDate: YESTERDAY }),
     ];
 
     expect(computeTestTrends({ flares })).toMatchObject({
-      flareDayCount: 5,
-      flareSpans: [
-        { startIndex: 0, endIndex: 2 },
-        { startIndex: 5, endIndex: 6 },
-      ],
+      flareDayCount: 3,
+      flareSpans: [{ startIndex: 0, endIndex: 2 }],
+    });
+  });
+
+  test('separate flares form separate spans', () => {
+    const flares = ['2027-01-06', '2027-01-08'].map((day) => buildFlare({ startDate: day, endDate: day }));
+
+    expect(computeTestTrends({ flares }).flareSpans).toEqual([
+      { startIndex: 0, endIndex: 0 },
+      { startIndex: 2, endIndex: 2 },
+    ]);
+  });
+
+  test('an active flare runs through today', () => {
+    const flares = [buildFlare({ startDate: YESTERDAY })];
+
+    expect(computeTestTrends({ flares })).toMatchObject({
+      flareDayCount: 2,
+      flareSpans: [{ startIndex: 5, endIndex: 6 }],
     });
   });
 });
@@ -107,23 +113,28 @@ describe('compression comparison', () => {
   const checkIns = [2, 3, 4, 6, 7, 8].map((heaviness, index) =>
     buildCheckIn({ date: addDays(WEEK.start, index), heaviness }),
   );
-  const twoFullDays = [
-    buildCompression({ date: '2027-01-06T08:00', hoursWorn: 6 }),
-    buildCompression({ date: '2027-01-07T08:00', hoursWorn: 12 }),
-    buildCompression({ date: '2027-01-08T08:00', hoursWorn: 5.5 }),
-  ];
 
-  test('the hours of a day add up, and days with nothing logged join the other group', () => {
-    const careEntries = [...twoFullDays, buildCompression({ date: '2027-01-08T20:00', hoursWorn: 0.5 })];
+  /** `hoursByDay` holds the hours of each entry, for consecutive days from the start of the week. */
+  function compareHeaviness(hoursByDay: number[][]) {
+    const careEntries = hoursByDay.flatMap((hours, index) =>
+      hours.map((hoursWorn) => buildCompression({ date: `${addDays(WEEK.start, index)}T08:00`, hoursWorn })),
+    );
+    return computeTestTrends({ checkIns, careEntries }).compressionComparisons.heaviness;
+  }
 
-    expect(computeTestTrends({ checkIns, careEntries }).compressionComparisons.heaviness).toMatchObject({
+  test('days with nothing logged join the days under 6 hours', () => {
+    expect(compareHeaviness([[6], [12], [6], [5.5]])).toMatchObject({
       withFactor: { mean: 3, count: 3 },
       withoutFactor: { mean: 7, count: 3 },
     });
   });
 
+  test('the entries of one day add up to the 6 hours', () => {
+    expect(compareHeaviness([[6], [12], [5.5, 0.5]])).toMatchObject({ withFactor: { count: 3 } });
+  });
+
   test('a group of two days gives no comparison', () => {
-    expect(computeTestTrends({ checkIns, careEntries: twoFullDays }).compressionComparisons.heaviness).toBeNull();
+    expect(compareHeaviness([[6], [12], [5.5]])).toBeNull();
   });
 });
 

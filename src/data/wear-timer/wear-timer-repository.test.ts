@@ -39,7 +39,7 @@ test('a day with no hours gets no entry', async () => {
     { day: TODAY, hours: 0 },
   ]);
 
-  expect(await listEntries()).toHaveLength(1);
+  expect(await listEntries()).toMatchObject([{ date: `${YESTERDAY}T22:00`, hoursWorn: 2 }]);
 });
 
 test('invalid hours on the second day save nothing of the first', async () => {
