@@ -15,25 +15,28 @@ afterEach(() => {
 });
 
 describe.each([{ NODE_ENV: 'production' }, { EAS_BUILD_PROFILE: 'production' }])('with %j', (environment) => {
-  function setCatalogUrl(url: string | undefined) {
-    Object.assign(process.env, environment, url !== undefined && { EXPO_PUBLIC_CATALOG_URL: url });
-  }
+  beforeEach(() => {
+    Object.assign(process.env, environment);
+    delete process.env.EXPO_PUBLIC_CATALOG_URL;
+  });
 
-  test.each([undefined, '', 'http://catalog.example.com', 'https://'])('catalog URL %j is refused', (url) => {
-    setCatalogUrl(url);
+  test('a missing catalog URL is refused', () => {
+    expect(() => createAppConfig({ projectRoot: ROOT })).toThrow('EXPO_PUBLIC_CATALOG_URL');
+  });
+
+  test.each(['', 'http://catalog.example.com', 'https://'])('catalog URL %j is refused', (url) => {
+    process.env.EXPO_PUBLIC_CATALOG_URL = url;
 
     expect(() => createAppConfig({ projectRoot: ROOT })).toThrow('EXPO_PUBLIC_CATALOG_URL');
   });
 
   test('an https catalog URL is accepted', () => {
-    setCatalogUrl('https://catalog.example.com');
+    process.env.EXPO_PUBLIC_CATALOG_URL = 'https://catalog.example.com';
 
     expect(createAppConfig({ projectRoot: ROOT })).toMatchObject({ slug: 'lulltide' });
   });
 
   test('the browser preview needs no catalog URL', () => {
-    setCatalogUrl(undefined);
-
     expect(createDevelopmentConfig({ projectRoot: DEVELOPMENT_ROOT }).platforms).toContain('web');
   });
 });

@@ -3,6 +3,7 @@ import { mkdtempSync, readFileSync, rmSync, truncateSync, writeFileSync } from '
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { FOUR_MONTHS_PATH } from '@dev/testing/backups';
+import { extractHeadings } from '@dev/testing/report';
 
 const RANGE_ARGUMENTS = ['--today', '2026-12-20', '--days', '30'];
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'inspect-backup-'));
@@ -20,7 +21,7 @@ test.each([
   [7, 'Pacific/Auckland'],
   [30, 'America/Los_Angeles'],
   [90, 'Asia/Kolkata'],
-])('the summary of %i days in %s has the expected values', (dayCount, timeZone) => {
+])('the summary of %i days in %s equals the independently computed one', (dayCount, timeZone) => {
   const expectedPath = FOUR_MONTHS_PATH.replace('backup.json', `${dayCount}-days.expected.json`);
 
   const { stdout } = runInspection([FOUR_MONTHS_PATH, '--today', '2026-12-20', '--days', String(dayCount)], timeZone);
@@ -33,7 +34,7 @@ test('--report writes the report with the optional sections', () => {
 
   runInspection([FOUR_MONTHS_PATH, ...RANGE_ARGUMENTS, '--report', reportPath]);
 
-  expect(readFileSync(reportPath, 'utf8')).toContain('Care record');
+  expect(extractHeadings(readFileSync(reportPath, 'utf8'))).toEqual(expect.arrayContaining(['Care record', 'Notes']));
 });
 
 test('a 60 MB file prints the message for the user and exits 1', () => {
@@ -46,7 +47,7 @@ test('a 60 MB file prints the message for the user and exits 1', () => {
   expect(result).toMatchObject({ status: 1, stdout: '', stderr: expect.stringContaining('This file is too large.') });
 });
 
-test('an invalid option is named', () => {
+test('an invalid --today is named in the message and exits 1', () => {
   const result = runInspection([FOUR_MONTHS_PATH, '--today', '20/12/2026', '--days', '30']);
 
   expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining('--today must be a date') });

@@ -36,7 +36,7 @@ function buildRecords(text = '') {
 
 describe('a section that is off', () => {
   /** What only each section may print. The care record has compression and session figures of its own. */
-  const TRACES: Record<ReportSection, RegExp> = {
+  const SECTION_PATTERNS: Record<ReportSection, RegExp> = {
     symptoms: /Symptoms|Pain|Impact|check-in|bruising|Average rating/i,
     flares: /otherTrigger|careStep|Flares<|>Flare<|Flare days|are flares|in all<\/div>|class="flare"/,
     triggers: /Trigger counts|Flares that list it/,
@@ -51,8 +51,10 @@ describe('a section that is off', () => {
     const renderBody = async (sections: ReportSection[]) =>
       (await renderReport(buildRecords(), { sections })).split('<body>')[1];
 
-    expect(await renderBody([...REPORT_SECTIONS])).toMatch(TRACES[section]);
-    expect(await renderBody(REPORT_SECTIONS.filter((other) => other !== section))).not.toMatch(TRACES[section]);
+    expect(await renderBody([...REPORT_SECTIONS])).toMatch(SECTION_PATTERNS[section]);
+    expect(await renderBody(REPORT_SECTIONS.filter((other) => other !== section))).not.toMatch(
+      SECTION_PATTERNS[section],
+    );
   });
 
   test.each<[keyof Records, ReportSection[]]>([

@@ -34,7 +34,7 @@ type BackupSection = { include?: BackupRule[]; exclude?: BackupRule[] };
 export interface NativeConfiguration {
   infoPlist: Record<string, unknown>;
   entitlements: Record<string, unknown>;
-  hasPrivacyManifest: boolean;
+  declaresNoTracking: boolean;
   androidManifest: AndroidManifest;
   /** The permissions that Gradle merges from the manifests of linked packages. */
   libraryPermissions: string[];
@@ -60,7 +60,7 @@ export async function readNativeConfiguration(): Promise<NativeConfiguration> {
   return {
     infoPlist: ios.infoPlist,
     entitlements: ios.entitlements,
-    hasPrivacyManifest: config.ios.privacyManifests?.NSPrivacyTracking === false,
+    declaresNoTracking: config.ios.privacyManifests?.NSPrivacyTracking === false,
     androidManifest: android.manifest,
     libraryPermissions: await readLibraryPermissions(),
     extractionRules: rulesDocument['data-extraction-rules'] as NativeConfiguration['extractionRules'],
@@ -71,7 +71,7 @@ function listUnmetRequirements(requirements: Record<string, boolean>): string[] 
   return Object.keys(requirements).filter((requirement) => !requirements[requirement]);
 }
 
-function findIosProblems({ infoPlist, entitlements, hasPrivacyManifest }: NativeConfiguration): string[] {
+function findIosProblems({ infoPlist, entitlements, declaresNoTracking }: NativeConfiguration): string[] {
   // A build phase of expo-dev-launcher removes its local network text from release builds.
   const usageKeys = Object.keys(infoPlist).filter(
     (key) => key.endsWith('UsageDescription') && !String(infoPlist[key]).startsWith('Expo Dev Launcher'),
@@ -86,7 +86,7 @@ function findIosProblems({ infoPlist, entitlements, hasPrivacyManifest }: Native
     'ITSAppUsesNonExemptEncryption must be false': infoPlist.ITSAppUsesNonExemptEncryption === false,
     'UIBackgroundModes must be absent': infoPlist.UIBackgroundModes === undefined,
     'UIFileSharingEnabled must not be true': infoPlist.UIFileSharingEnabled !== true,
-    'privacyManifests must declare NSPrivacyTracking false': hasPrivacyManifest,
+    'privacyManifests must declare NSPrivacyTracking false': declaresNoTracking,
   });
 }
 
