@@ -31,6 +31,12 @@ test('a download goes to the download directory', async () => {
   expect(downloadMock.mock.calls[0].slice(0, 2)).toMatchObject(['https://cdn.test/v.mp4', { uri: VIDEO_URI }]);
 });
 
+test('the first download creates the download directory', async () => {
+  await downloadVideo();
+
+  expect(new Directory(DIRECTORY_URI).exists).toBe(true);
+});
+
 test('a finished download resolves to its size', async () => {
   await expect(downloadVideo()).resolves.toBe(10);
 });

@@ -17,11 +17,11 @@ test('two entries on one day are one day worn', async () => {
   expect(await countDaysWorn(careEntries)).toEqual({ new: 1, old: 0 });
 });
 
-test('a typed name counts for the garment of that name that was newest on the day', async () => {
-  expect(await countDaysWorn([buildCompression({ garment: 'tights', date: '2026-06-01T08:00' })])).toEqual({
-    new: 0,
-    old: 1,
-  });
+test.each([
+  ['2026-06-01', { new: 0, old: 1 }],
+  ['2026-12-01', { new: 1, old: 0 }],
+])('a name typed on %s counts for the garment of that name that was newest on the day', async (day, expectedCounts) => {
+  expect(await countDaysWorn([buildCompression({ garment: 'tights', date: `${day}T08:00` })])).toEqual(expectedCounts);
 });
 
 test('the most recently worn garment is offered first', async () => {
