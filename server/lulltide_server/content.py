@@ -7,7 +7,15 @@ from itertools import accumulate
 from pathlib import Path
 from typing import Annotated, Any, Self
 
-from pydantic import BaseModel, ConfigDict, Field, NonNegativeFloat, PositiveInt, model_validator
+from pydantic import (
+    BaseModel,
+    ConfigDict,
+    Field,
+    NonNegativeFloat,
+    PositiveFloat,
+    PositiveInt,
+    model_validator,
+)
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 CONTENT_PATH = SERVER_DIRECTORY / "content" / "routines.toml"
@@ -47,9 +55,9 @@ class ContentModel(BaseModel):
 class Tempo(ContentModel):
     """Seconds in each phase of one repetition."""
 
-    outward: NonNegativeFloat
+    outward: PositiveFloat
     hold: NonNegativeFloat
-    inward: NonNegativeFloat
+    inward: PositiveFloat
     rest: NonNegativeFloat
 
     @property
@@ -58,7 +66,7 @@ class Tempo(ContentModel):
 
     @model_validator(mode="after")
     def validate_cycle(self) -> Self:
-        if self.cycle_seconds == 0 or CLIP_SECONDS % self.cycle_seconds:
+        if CLIP_SECONDS % self.cycle_seconds:
             raise ValueError(f"cycle_seconds={self.cycle_seconds} does not divide {CLIP_SECONDS}")
         return self
 

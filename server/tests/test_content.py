@@ -12,6 +12,8 @@ from lulltide_server.content import load_content
         ("move_seconds = 30", "move_seconds = 35", "multiple of 10"),
         ("ready_seconds = 10", "ready_seconds = 0", "greater than 0"),
         ("inward = 6", "inward = 3", "cycle_seconds=7.0 does not divide 10"),
+        ("outward = 4, hold = 0", "outward = 0, hold = 4", "greater than 0"),
+        ("inward = 6, rest = 0", "inward = 0, rest = 6", "greater than 0"),
         ("progress = 1 ", "progress = 1.5 ", "less than or equal to 1"),
         ('id = "br-01"', 'id = "mb-01"', "duplicate ids: mb-01"),
         ('id = "br-01"', 'id = "br/01"', "should match pattern"),
