@@ -1,37 +1,37 @@
 """Camera placement and the static layers behind and in front of the figure."""
 
 from dataclasses import dataclass
-from typing import Literal
 
 from lulltide_renderer import palette, props
 from lulltide_renderer.drawing import Context, fill_ellipse, fill_rounded_box, set_color
 from lulltide_renderer.geometry import Point
+from lulltide_server.content import Position
 
 
 @dataclass(frozen=True)
 class Scene:
-    position: Literal["seated", "standing", "supine", "elevated"]
+    position: Position
     pixels_per_centimeter: float
     origin_pixel: Point  # The world origin, measured from the top left corner of the frame.
     chair_origin: Point | None = None  # None selects the bed.
 
 
-SEATED = Scene("seated", 4.3, 385 + 660j, chair_origin=-2 + 0j)
-STANDING = Scene("standing", 3.6, 385 + 676j, chair_origin=62 + 0j)
-SUPINE = Scene("supine", 4.55, 478 + 668j)
-ELEVATED = Scene("elevated", 4.55, 478 + 668j)
+SEATED = Scene(Position.SEATED, 4.3, 385 + 660j, chair_origin=-2 + 0j)
+STANDING = Scene(Position.STANDING, 3.6, 385 + 676j, chair_origin=62 + 0j)
+SUPINE = Scene(Position.SUPINE, 4.55, 478 + 668j)
+ELEVATED = Scene(Position.ELEVATED, 4.55, 478 + 668j)
 
 
 def draw_room(context: Context, scene: Scene) -> None:
     set_color(context, palette.BACKGROUND)
     context.paint()
     fill_rounded_box(context, -200 - 50j, 200 + 11j, 0, palette.SAND_LIGHT)
-    if scene.position == "seated":
+    if scene.position is Position.SEATED:
         props.draw_window(context, 90 + 72j, scale=0.75)
         props.draw_plant(context, -59 + 6j, scale=0.78)
         draw_rug(context, 28 + 0j, radius=72)
         draw_floor_shadow(context, 18 + 0j, radius=50)
-    elif scene.position == "standing":
+    elif scene.position is Position.STANDING:
         props.draw_window(context, 110 + 80j, scale=0.98)
         props.draw_plant(context, -72 + 6j, scale=0.98)
         draw_rug(context, 34 + 0j, radius=82)
@@ -55,7 +55,7 @@ def draw_furniture(context: Context, scene: Scene) -> None:
         props.draw_chair(context, scene.chair_origin)
         return
     props.draw_bed(context)
-    if scene.position == "elevated":
+    if scene.position is Position.ELEVATED:
         props.draw_wedge(context)
 
 
