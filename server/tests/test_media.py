@@ -42,6 +42,10 @@ def test_range_beyond_the_file_gives_416_with_the_size(client):
     assert response.headers["Content-Range"] == "bytes */100000"
 
 
-@pytest.mark.parametrize("filename", ["mb-01-v1.mp4", "../routines.toml", "..%2Froutines.toml"])
+def test_missing_file_gives_404(client):
+    assert client.get("/media/mb-01-v1.mp4").status_code == 404
+
+
+@pytest.mark.parametrize("filename", ["../routines.toml", "..%2Froutines.toml"])
 def test_file_outside_the_media_directory_gives_404(client, filename):
     assert client.get(f"/media/{filename}").status_code == 404

@@ -4,7 +4,7 @@ from lulltide_renderer.animations import ANIMATIONS
 from lulltide_renderer.contact_sheet import render_contact_sheet
 from lulltide_renderer.encoding import render_pixels
 from lulltide_renderer.frames import HEIGHT, WIDTH
-from lulltide_renderer.palette import BACKGROUND, HAIR
+from lulltide_renderer.palette import BACKGROUND
 from lulltide_server.content import Side, load_content
 
 CONTENT = load_content()
@@ -21,14 +21,15 @@ def render_colors(movement_id, side=Side.BOTH, progress=0):
 
 
 def test_left_side_mirrors_the_right_side():
-    hair_color = parse_color(HAIR)
-    right = render_colors("supine_heel_slide", Side.RIGHT)
-    left = render_colors("supine_heel_slide", Side.LEFT)
+    right_colors = render_colors("supine_heel_slide", Side.RIGHT)
+    left_colors = render_colors("supine_heel_slide", Side.LEFT)
 
-    right_columns = [index % WIDTH for index, color in enumerate(right) if color == hair_color]
-    left_columns = [index % WIDTH for index, color in enumerate(left) if color == hair_color]
+    rows = (right_colors[start : start + WIDTH] for start in range(0, WIDTH * HEIGHT, WIDTH))
+    expected_colors = [color for row in rows for color in reversed(row)]
+    color_pairs = zip(left_colors, expected_colors, strict=True)
 
-    assert min(right_columns) == pytest.approx(WIDTH - 1 - max(left_columns), abs=1)
+    # Antialiasing differs slightly along the edges of mirrored shapes.
+    assert sum(color != expected for color, expected in color_pairs) < 0.02 * WIDTH * HEIGHT
 
 
 @pytest.mark.parametrize("movement_id", ANIMATIONS)
@@ -49,7 +50,7 @@ def test_each_routine_has_its_own_thumbnail():
     assert len(images) == len(CONTENT.routines)
 
 
-def test_contact_sheet_has_three_poses_for_each_movement():
+def test_contact_sheet_is_three_frames_wide_with_a_row_for_each_movement():
     sheet = render_contact_sheet(["seated_arm_raise", "elevated_toe_curl"])
 
     assert (sheet.get_width(), sheet.get_height()) == (3 * WIDTH, 2 * HEIGHT)
