@@ -1,4 +1,5 @@
 import { act, renderRouter, screen } from 'expo-router/testing-library';
+import type { ComponentType } from 'react';
 import type { SqlTask } from '@/data/database/database';
 import { openDatabase } from '@/data/database/open-database';
 import { updateSettings, type SettingsChanges } from '@/data/settings/settings-repository';
@@ -8,6 +9,9 @@ import { createFakeServices, type FakeServices } from './fake-services';
 import { NOW } from './records';
 
 const SETTLE_ROUND_COUNT = 6;
+
+/** Screens that exist only in a test, by their path in `app/` without the extension. */
+type ExtraRoutes = Record<string, ComponentType>;
 
 /** Lets pending promises, queries and effects finish. Fake timers advance by a few milliseconds only. */
 export async function settleApp() {
@@ -20,8 +24,9 @@ export async function advanceTimers(durationMs: number) {
 }
 
 /** Renders the real routes on `services` as they are, as a launch on a phone does. */
-export async function renderApp(services: FakeServices, url = '/') {
-  const { getPathname } = renderRouter('./app', {
+export async function renderApp(services: FakeServices, url = '/', extraRoutes: ExtraRoutes = {}) {
+  const routes = { appDir: './app', overrides: extraRoutes };
+  const { getPathname } = renderRouter(routes, {
     initialUrl: url,
     wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
   });
@@ -29,22 +34,22 @@ export async function renderApp(services: FakeServices, url = '/') {
   return {
     services,
     getPathname,
-    /** Reads the database directly. */
     readDatabase: async <Result,>(task: SqlTask<Result>) => task(await services.databaseStorage.openConnection()),
     /** Ends the app and launches it again with the same stored data. */
     relaunch(nextUrl = '/') {
       screen.unmount();
-      return renderApp(services, nextUrl);
+      return renderApp(services, nextUrl, extraRoutes);
     },
   };
 }
 
-interface LaunchOptions {
+export interface LaunchOptions {
   url?: string;
   services?: FakeServices;
   records?: Records;
   settings?: SettingsChanges;
   hasPlus?: boolean;
+  extraRoutes?: ExtraRoutes;
 }
 
 /** Launches the app for a user who has finished onboarding and stored `records`. */
@@ -54,6 +59,7 @@ export async function launchApp({
   records = {},
   settings,
   hasPlus,
+  extraRoutes,
 }: LaunchOptions = {}) {
   const database = await openDatabase(await services.databaseStorage.openConnection());
   await database.write(async (sql) => {
@@ -61,7 +67,7 @@ export async function launchApp({
     await insertRecords(sql, records);
   });
   if (hasPlus) services.billing.options.subscription.set('active');
-  return renderApp(services, url);
+  return renderApp(services, url, extraRoutes);
 }
 
 export type LaunchedApp = Awaited<ReturnType<typeof renderApp>>;

@@ -1,11 +1,9 @@
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { leaveAndReturn, queryLockScreen } from '@dev/testing/app-lock';
-import { createFakeServices } from '@dev/testing/fake-services';
-import { launchApp, settleApp } from '@dev/testing/launch-app';
+import { launchApp } from '@dev/testing/launch-app';
 import { pressButton, setAppState, typeText } from '@dev/testing/user-actions';
 import { SYSTEM_UI_GRACE_PERIOD_MS } from '@/constants/app-lock';
-import { ServicesProvider } from '@/store/services';
 import { useRunWithSystemUi } from '@/store/system-ui';
 import { TextInput } from '../form/text-input';
 import { Sheet } from '../overlay/sheet';
@@ -22,24 +20,15 @@ function DraftScreen() {
   return (
     <Sheet title="Draft" onDismiss={jest.fn()}>
       <DraftField />
-      <Button label="Share" onPress={() => runWithSystemUi(() => new Promise(jest.fn()))} />
+      <Button label="Share" onPress={() => runWithSystemUi(() => new Promise(() => undefined))} />
     </Sheet>
   );
 }
 
 /** Opens `DraftScreen` under the real root layout, unlocked. Every later prompt is cancelled. */
 async function openDraftScreen() {
-  const services = createFakeServices();
-  await launchApp({ services, settings: { appLock: true } });
-  screen.unmount();
-  renderRouter(
-    { appDir: './app', overrides: { '(main)/draft': DraftScreen } },
-    {
-      initialUrl: '/draft',
-      wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
-    },
-  );
-  await settleApp();
+  const extraRoutes = { '(main)/draft': DraftScreen };
+  const { services } = await launchApp({ url: '/draft', settings: { appLock: true }, extraRoutes });
   await screen.findByLabelText('Note');
   services.authenticator.options.outcome.set('cancelled');
   return services;
@@ -65,24 +54,34 @@ test('a draft survives locking and unlocking', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Heavy after the flight');
 });
 
-test.each([
-  { durationMs: SYSTEM_UI_GRACE_PERIOD_MS, isLocked: false },
-  { durationMs: SYSTEM_UI_GRACE_PERIOD_MS + 1, isLocked: true },
-  { durationMs: -1000, isLocked: true },
-])('after $durationMs ms behind a share sheet, isLocked is $isLocked', async ({ durationMs, isLocked }) => {
-  const services = await openDraftScreen();
-  await pressButton('Share');
+describe('behind a share sheet', () => {
+  test('the background hides the content', async () => {
+    const services = await openDraftScreen();
+    await pressButton('Share');
 
-  await leaveAndReturn(services, durationMs);
+    await setAppState(services, 'background');
 
-  expect(queryLockScreen() !== null).toBe(isLocked);
-});
+    expect(screen.queryByLabelText('Note')).toBeNull();
+  });
 
-test('content is hidden in the background behind a share sheet', async () => {
-  const services = await openDraftScreen();
-  await pressButton('Share');
+  test('a return at the end of the grace period shows the content without a prompt', async () => {
+    const services = await openDraftScreen();
+    await pressButton('Share');
 
-  await setAppState(services, 'background');
+    await leaveAndReturn(services, SYSTEM_UI_GRACE_PERIOD_MS);
 
-  expect(screen.queryByLabelText('Note')).toBeNull();
+    expect(screen.getByLabelText('Note')).toBeVisible();
+  });
+
+  test.each([
+    ['after the grace period', SYSTEM_UI_GRACE_PERIOD_MS + 1],
+    ['with the clock set back', -1000],
+  ])('a return %s locks the app', async (_description, durationMs) => {
+    const services = await openDraftScreen();
+    await pressButton('Share');
+
+    await leaveAndReturn(services, durationMs);
+
+    expect(queryLockScreen()).toBeOnTheScreen();
+  });
 });
