@@ -16,7 +16,7 @@ export async function chooseBackup({ fileStorage }: FakeServices, content: strin
   await pressButton('Choose a file');
 }
 
-/** From Settings. */
+/** From Settings, types the confirmation and deletes everything. */
 export async function deleteAllData() {
   await pressButton('Delete all data');
   await typeText('Type DELETE to confirm', 'DELETE');

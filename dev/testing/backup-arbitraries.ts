@@ -125,7 +125,7 @@ function keepUnique<Model extends { id: string }>(records: Model[], getKey = (re
   return [...new Map(uniqueById.map((record) => [getKey(record), record])).values()];
 }
 
-/** Data that a phone can hold. */
+/** Records without those conflicts, so that one database can hold them all. */
 export const consistentBackupArbitrary: Arbitrary<Backup> = conflictingBackupArbitrary.map((backup) => ({
   ...backup,
   symptomEntries: keepUnique(backup.symptomEntries, (entry) => entry.date),

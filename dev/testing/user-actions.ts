@@ -43,7 +43,9 @@ export async function setRating(label: string, value: number) {
 export async function answerPicker({ dateTimePicker, clock }: FakeServices, localDateTime: string) {
   const instant = toInstant(localDateTime, clock.getTimeZone());
   if (dateTimePicker.presentation === 'dialog') {
-    dateTimePicker.getOpenDialog()?.resolve(instant);
+    const dialog = dateTimePicker.getOpenDialog();
+    if (!dialog) throw new Error('No date or time picker has been opened');
+    dialog.resolve(instant);
     return settleApp();
   }
   fireEvent.changeText(screen.getByTestId('inline-picker'), instant.toISOString());
@@ -71,5 +73,12 @@ export async function setAppState({ appLifecycle }: FakeServices, state: AppStat
 export async function failWrites({ databaseStorage }: FakeServices) {
   const connection = await databaseStorage.openConnection();
   const spy = jest.spyOn(connection, 'runAsync').mockRejectedValue(new Error('database or disk is full'));
+  return () => spy.mockRestore();
+}
+
+/** Makes every later query for rows fail. Returns the function that undoes this. */
+export async function failReads({ databaseStorage }: FakeServices) {
+  const connection = await databaseStorage.openConnection();
+  const spy = jest.spyOn(connection, 'getAllAsync').mockRejectedValue(new Error('disk I/O error'));
   return () => spy.mockRestore();
 }
