@@ -1,18 +1,30 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { createFakeDatabaseStorage } from '@dev/stand-ins/fake-database-storage';
-import { launchUnlocked, launchWithAppLock, leaveAndReturn, queryLockScreen } from '@dev/testing/app-lock';
+import {
+  launchUnlocked,
+  launchWithAppLock,
+  leaveAndReturn,
+  queryLockScreen,
+  querySettingsScreen,
+} from '@dev/testing/app-lock';
 import { createFakeServices } from '@dev/testing/fake-services';
 import { launchApp, renderApp, settleApp } from '@dev/testing/launch-app';
 import { failWrites, pressButton, pressControl } from '@dev/testing/user-actions';
 import { getSettings } from '@/data/settings/settings-repository';
 
-const launchSettings = () => launchApp({ url: '/settings' });
-const pressSwitch = () => pressControl('switch', 'App lock');
-const getSwitch = () => screen.getByRole('switch', { name: 'App lock' });
+const url = '/settings';
+
+function pressSwitch() {
+  return pressControl('switch', 'App lock');
+}
+
+function getSwitch() {
+  return screen.getByRole('switch', { name: 'App lock' });
+}
 
 describe('turning app lock on', () => {
   test('locks the next launch', async () => {
-    const app = await launchSettings();
+    const app = await launchApp({ url });
 
     await pressSwitch();
     app.services.authenticator.options.outcome.set('cancelled');
@@ -22,7 +34,7 @@ describe('turning app lock on', () => {
   });
 
   test('stores the flag in secure storage and in the settings', async () => {
-    const app = await launchSettings();
+    const app = await launchApp({ url });
 
     await pressSwitch();
 
@@ -31,7 +43,7 @@ describe('turning app lock on', () => {
   });
 
   test('protects the app switcher', async () => {
-    const { services } = await launchSettings();
+    const { services } = await launchApp({ url });
 
     await pressSwitch();
 
@@ -39,7 +51,7 @@ describe('turning app lock on', () => {
   });
 
   test('prompts once for two quick presses', async () => {
-    const { services } = await launchSettings();
+    const { services } = await launchApp({ url });
 
     fireEvent.press(getSwitch());
     fireEvent.press(getSwitch());
@@ -48,17 +60,18 @@ describe('turning app lock on', () => {
     expect(services.authenticator.promptMessages).toEqual(['Turn on app lock']);
   });
 
-  test('changes nothing when the prompt is cancelled', async () => {
-    const { services } = await launchSettings();
+  test('leaves the switch off when the prompt is cancelled', async () => {
+    const { services } = await launchApp({ url });
     services.authenticator.options.outcome.set('cancelled');
 
     await pressSwitch();
 
+    expect(services.authenticator.promptMessages).toEqual(['Turn on app lock']);
     expect(getSwitch()).not.toBeChecked();
   });
 
   test('is refused on a phone without a passcode', async () => {
-    const { services } = await launchSettings();
+    const { services } = await launchApp({ url });
     services.authenticator.options.outcome.set('no passcode');
 
     await pressSwitch();
@@ -68,7 +81,7 @@ describe('turning app lock on', () => {
   });
 
   test('shows a message and stores nothing when the write fails', async () => {
-    const { services } = await launchSettings();
+    const { services } = await launchApp({ url });
     await failWrites(services);
 
     await pressSwitch();
@@ -79,7 +92,7 @@ describe('turning app lock on', () => {
 });
 
 describe('turning app lock off', () => {
-  test('needs authentication', async () => {
+  test('leaves the switch on when the prompt is cancelled', async () => {
     await launchUnlocked();
 
     await pressSwitch();
@@ -87,14 +100,22 @@ describe('turning app lock off', () => {
     expect(getSwitch()).toBeChecked();
   });
 
-  test('ends locking and the app switcher protection', async () => {
+  test('stops the app from locking in the background', async () => {
     const { services } = await launchWithAppLock('succeeds');
 
     await pressSwitch();
     services.authenticator.options.outcome.set('cancelled');
     await leaveAndReturn(services);
 
-    expect(queryLockScreen()).toBeNull();
+    expect(querySettingsScreen()).toBeOnTheScreen();
+  });
+
+  test('ends the app switcher protection', async () => {
+    const { services } = await launchWithAppLock('succeeds');
+    expect(services.screenProtection.isProtected()).toBe(true);
+
+    await pressSwitch();
+
     expect(services.screenProtection.isProtected()).toBe(false);
   });
 
@@ -102,7 +123,7 @@ describe('turning app lock off', () => {
     const app = await launchWithAppLock('succeeds');
 
     await pressSwitch();
-    await app.relaunch('/settings');
+    await app.relaunch(url);
 
     expect(getSwitch()).not.toBeChecked();
   });
@@ -136,14 +157,17 @@ describe('the stored flag', () => {
     expect(await services.secureStorage.getItem('appLock')).toBe('on');
   });
 
-  test.each([true, false])('follows appLock = %s in the settings when secure storage throws', async (appLock) => {
+  test.each([
+    [true, 'Lulltide is locked'],
+    [false, 'Settings'],
+  ])('with secure storage throwing and appLock = %s in the settings, shows "%s"', async (appLock, heading) => {
     const services = createFakeServices();
     services.secureStorage.options.access.set('throws');
     services.authenticator.options.outcome.set('cancelled');
 
-    await launchApp({ services, settings: { appLock } });
+    await launchApp({ url, services, settings: { appLock } });
 
-    expect(queryLockScreen() !== null).toBe(appLock);
+    expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
   });
 
   test('does not lock a new installation when the keychain has kept it', async () => {
@@ -156,6 +180,7 @@ describe('the stored flag', () => {
     const services = await createServicesWithSecureFlag();
     services.databaseStorage = createFakeDatabaseStorage(Buffer.from('Not a database'.repeat(100)));
     await renderApp(services);
+    expect(queryLockScreen()).toBeOnTheScreen();
     expect(screen.queryByText('We couldn’t open your entries')).toBeNull();
 
     services.authenticator.options.outcome.set('succeeds');

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { BackHandler, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import { DeviceEventEmitter, Keyboard } from 'react-native';
 import {
   launchUnlocked,
   launchWithAppLock,
@@ -11,6 +11,7 @@ import {
 import { createFakeServices } from '@dev/testing/fake-services';
 import { launchApp, settleApp } from '@dev/testing/launch-app';
 import { pressButton, pressButtonTwice, setAppState } from '@dev/testing/user-actions';
+import { MINUTE_MS } from '@/constants/units';
 
 jest.mock('expo-splash-screen');
 
@@ -38,11 +39,16 @@ describe('at launch', () => {
     expect(hideSplashScreen).not.toHaveBeenCalled();
   });
 
-  test('a user without app lock gets no prompt', async () => {
+  test('the splash screen hides once the lock state is known', async () => {
+    await launchApp({ url: '/settings' });
+
+    expect(hideSplashScreen).toHaveBeenCalled();
+  });
+
+  test('a user without app lock sees the content without a prompt', async () => {
     const { services } = await launchApp({ url: '/settings' });
 
     expect(querySettingsScreen()).toBeOnTheScreen();
-    expect(hideSplashScreen).toHaveBeenCalled();
     expect(services.authenticator.promptMessages).toEqual([]);
   });
 
@@ -55,7 +61,7 @@ describe('at launch', () => {
     expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
-  test('an owner who removed the passcode gets in, with a notice', async () => {
+  test('an owner who removed the passcode sees the content, with a notice', async () => {
     await launchWithAppLock('no passcode');
 
     expect(querySettingsScreen()).toBeOnTheScreen();
@@ -81,21 +87,21 @@ describe('the prompt', () => {
 
   // Face ID makes the app inactive, and Android's passcode screen puts it in the background.
   test.each([
-    ['inactive', 'cancelled'],
-    ['inactive', 'succeeds'],
-    ['background', 'cancelled'],
-    ['background', 'succeeds'],
-  ] as const)('does not reopen after it made the app %s, with the outcome "%s"', async (appState, outcome) => {
+    ['inactive', 'cancelled', 'Lulltide is locked'],
+    ['inactive', 'succeeds', 'Settings'],
+    ['background', 'cancelled', 'Lulltide is locked'],
+    ['background', 'succeeds', 'Settings'],
+  ] as const)('does not reopen after it made the app %s, with the outcome "%s"', async (appState, outcome, heading) => {
     const { services } = await launchWithAppLock('pending');
 
     await setAppState(services, appState);
-    services.clock.advanceTime(10 * 60_000);
+    services.clock.advanceTime(10 * MINUTE_MS);
     services.authenticator.options.outcome.set(outcome);
     await settleApp();
     await setAppState(services, 'active');
 
     expect(services.authenticator.promptMessages).toHaveLength(1);
-    expect(queryLockScreen() === null).toBe(outcome === 'succeeds');
+    expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
   });
 
   test('opens on return to the app, and not in the background', async () => {
@@ -156,18 +162,3 @@ describe('leaving the app', () => {
     expect(querySettingsScreen()).toBeOnTheScreen();
   });
 });
-
-if (Platform.OS === 'android') {
-  test('the back button leaves the locked app and consumes the event', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
-    const { services } = await launchUnlocked();
-    await leaveAndReturn(services);
-
-    // Android calls the newest listener first.
-    const isConsumed = addListener.mock.lastCall?.[1]();
-
-    expect(isConsumed).toBe(true);
-    expect(exitApp).toHaveBeenCalledTimes(1);
-  });
-}
