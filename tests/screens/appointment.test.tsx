@@ -16,10 +16,11 @@ test('Today shows the next appointment with its questions', async () => {
 test('Today shows no card for a past appointment', async () => {
   await launchApp({ records: { careEntries: [buildAppointment({ date: `${YESTERDAY}T10:00` })] } });
 
+  expect(screen.getByText('No check-in yet today')).toBeOnTheScreen();
   expect(screen.queryByText(/^Appointment/)).toBeNull();
 });
 
-test('a question typed on Today is appended', async () => {
+test('a question typed on Today is appended to the next appointment', async () => {
   const app = await launchApp({ records: { careEntries: [appointment] } });
 
   await typeText('New question', 'Swimming?');

@@ -28,9 +28,10 @@ describe('compression', () => {
     await saveCompression('7,5');
 
     await openTab('History');
-    await pressButton(/^7.5 h/);
+    await pressButton(/^7\.5 h/);
     await pressButton('Save');
 
+    expect(app.getPathname()).toBe('/history');
     expect(await listStoredCareEntries(app)).toMatchObject([
       { garment: 'Tights', area: 'calves', hoursWorn: 7.5, comfort: 4 },
     ]);
@@ -41,7 +42,15 @@ describe('compression', () => {
 
     await saveCompression('7,3');
 
-    expect(screen.getByText(/steps of 0.5/)).toBeOnTheScreen();
+    expect(screen.getByText(/steps of 0\.5/)).toBeOnTheScreen();
+  });
+
+  test('24.5 hours gets a message that names the range', async () => {
+    await launchApp({ url: '/care' });
+
+    await saveCompression('24.5');
+
+    expect(screen.getByText(/a number from 0 to 24/)).toBeOnTheScreen();
   });
 
   test('each missing field gets its message', async () => {
@@ -73,7 +82,7 @@ describe('compression', () => {
     expect(screen.getByRole('button', { name: 'Area, Arms' })).toBeOnTheScreen();
   });
 
-  test('a typed name is still taken when garments are saved', async () => {
+  test('a typed garment name is stored without a link to a saved garment', async () => {
     const app = await launchApp({ url: '/care', records: { garments: [buildGarment()] } });
 
     await pressButton('Garment, Flat-knit tights');
@@ -101,6 +110,17 @@ test.each([
   expect(await listStoredCareEntries(app)).toMatchObject([{ type, date: `${TODAY}T09:41`, durationMin: 20 }]);
 });
 
+test('a session without minutes is stored with its note', async () => {
+  const app = await launchApp({ url: '/care?type=physio' });
+
+  await typeText('Note', 'New exercises');
+  await pressButton('Save');
+
+  expect(await listStoredCareEntries(app)).toMatchObject([
+    { type: 'physio', durationMin: null, note: 'New exercises' },
+  ]);
+});
+
 test('more than 1,440 minutes gets a message', async () => {
   await launchApp({ url: '/care?type=elevation' });
 
@@ -110,12 +130,21 @@ test('more than 1,440 minutes gets a message', async () => {
   expect(screen.getByText(/up to 1,440/)).toBeOnTheScreen();
 });
 
-test('a note needs text', async () => {
+test('a note without text gets a message', async () => {
   await launchApp({ url: '/care?type=note' });
 
   await pressButton('Save');
 
   expect(screen.getByText('Write your note first.')).toBeOnTheScreen();
+});
+
+test('a note with text is stored', async () => {
+  const app = await launchApp({ url: '/care?type=note' });
+
+  await typeText('Note', 'Ordered new tights');
+  await pressButton('Save');
+
+  expect(await listStoredCareEntries(app)).toMatchObject([{ type: 'note', note: 'Ordered new tights' }]);
 });
 
 test('switching type and back keeps what was typed', async () => {

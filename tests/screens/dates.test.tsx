@@ -2,9 +2,9 @@ import { screen } from 'expo-router/testing-library';
 import { createFakeServices } from '@dev/testing/fake-services';
 import { advanceTimers, launchApp, type LaunchedApp } from '@dev/testing/launch-app';
 import { buildCheckIn, buildCompression, TODAY } from '@dev/testing/records';
-import { listStoredCheckIns } from '@dev/testing/stored-entries';
+import { listStoredCareEntries, listStoredCheckIns } from '@dev/testing/stored-entries';
 import { pressButton, setAppState, setRating, typeText } from '@dev/testing/user-actions';
-import { getCareEntry } from '@/data/care/care-repository';
+import { MINUTE_MS } from '@/constants/units';
 
 function createServicesAt(localDateTime: string, timeZone = 'Europe/London') {
   const services = createFakeServices();
@@ -55,7 +55,7 @@ test('compression that travel has put in the future stays editable on its day', 
   await typeText('Hours worn', '21');
   await pressButton('Save');
 
-  expect(await app.readDatabase((sql) => getCareEntry(sql, entry.id))).toEqual({ ...entry, hoursWorn: 21 });
+  expect(await listStoredCareEntries(app)).toEqual([{ ...entry, hoursWorn: 21 }]);
 });
 
 describe('on return the next morning', () => {
@@ -88,15 +88,15 @@ describe('on return the next morning', () => {
 });
 
 describe('at midnight', () => {
-  async function passMidnight({ services }: LaunchedApp) {
+  async function advancePastMidnight({ services }: LaunchedApp) {
     services.clock.setLocalTime('2027-01-13T00:03');
-    await advanceTimers(60_000);
+    await advanceTimers(MINUTE_MS);
   }
 
   test('Today moves to the new day', async () => {
     const app = await launchApp({ services: createServicesAt('2027-01-12T23:58') });
 
-    await passMidnight(app);
+    await advancePastMidnight(app);
 
     expect(screen.getByText(/^Wednesday,? 13 January$/)).toBeOnTheScreen();
   });
@@ -105,7 +105,7 @@ describe('at midnight', () => {
     const app = await launchApp({ url: '/check-in', services: createServicesAt('2027-01-12T23:58') });
     await setRating('Pain', 5);
 
-    await passMidnight(app);
+    await advancePastMidnight(app);
     await pressButton('Save check-in');
 
     expect(await listStoredCheckIns(app)).toMatchObject([{ date: TODAY }]);

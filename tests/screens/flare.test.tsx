@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
-import { launchApp, type LaunchedApp } from '@dev/testing/launch-app';
+import { launchApp } from '@dev/testing/launch-app';
 import { buildFlare, TODAY, YESTERDAY } from '@dev/testing/records';
+import { listStoredFlares } from '@dev/testing/stored-entries';
 import {
   answerPicker,
   openTab,
@@ -10,15 +11,10 @@ import {
   pressControl,
   typeText,
 } from '@dev/testing/user-actions';
-import { listFlares } from '@/data/flares/flare-repository';
 
 const activeFlare = buildFlare({ startDate: YESTERDAY });
 
-function listStoredFlares(app: LaunchedApp) {
-  return app.readDatabase((sql) => listFlares(sql, { start: '2026-01-01', end: TODAY }, TODAY));
-}
-
-async function openNewFlare() {
+async function openFlareWithIntensity() {
   const app = await launchApp({ url: '/flare' });
   await pressControl('radio', 'Intensity 3 of 5');
   return app;
@@ -36,7 +32,7 @@ test('a flare with only its intensity takes three taps and returns to History', 
 });
 
 test('acceptance 3: an end date before the start date blocks saving', async () => {
-  const app = await openNewFlare();
+  const app = await openFlareWithIntensity();
 
   await pickDay(app.services, 'Ended', YESTERDAY);
   await pressButton('Save flare');
@@ -102,7 +98,7 @@ test('History shows a saved flare even if it was left on another month and filte
   expect(screen.getByText('Flare, ongoing')).toBeOnTheScreen();
 });
 
-test('a flare needs an intensity', async () => {
+test('a flare without an intensity gets a message', async () => {
   await launchApp({ url: '/flare' });
 
   await pressButton('Save flare');
@@ -110,8 +106,8 @@ test('a flare needs an intensity', async () => {
   expect(screen.getByText('Choose how intense it is.')).toBeOnTheScreen();
 });
 
-test('the trigger "Other" needs text', async () => {
-  await openNewFlare();
+test('the trigger "Other" without text gets a message', async () => {
+  await openFlareWithIntensity();
 
   await pressControl('checkbox', 'Other');
   await pressButton('Save flare');
@@ -119,8 +115,33 @@ test('the trigger "Other" needs text', async () => {
   expect(screen.getByText('Say what the other trigger was.')).toBeOnTheScreen();
 });
 
+test('dates, areas, triggers and the note are stored', async () => {
+  const app = await openFlareWithIntensity();
+
+  await pickDay(app.services, 'Started', '2027-01-09');
+  await pickDay(app.services, 'Ended', YESTERDAY);
+  await pressControl('checkbox', 'Knees');
+  await pressControl('checkbox', 'Heat');
+  await pressControl('checkbox', 'Other');
+  await typeText('What else?', 'New shoes');
+  await typeText('Note', 'After the market');
+  await pressButton('Save flare');
+
+  expect(await listStoredFlares(app)).toMatchObject([
+    {
+      startDate: '2027-01-09',
+      endDate: YESTERDAY,
+      intensity: 3,
+      areas: [{ area: 'knees', side: 'both' }],
+      triggers: ['heat', 'other'],
+      otherTrigger: 'New shoes',
+      note: 'After the market',
+    },
+  ]);
+});
+
 test('checked and typed care steps are stored together', async () => {
-  const app = await openNewFlare();
+  const app = await openFlareWithIntensity();
 
   await pressControl('checkbox', 'Rest');
   await typeText('Something else you tried', ' A cool bath ');
@@ -129,12 +150,22 @@ test('checked and typed care steps are stored together', async () => {
   expect(await listStoredFlares(app)).toMatchObject([{ careSteps: ['Rest', 'A cool bath'] }]);
 });
 
-test('a double press on Save stores one flare', async () => {
-  const app = await openNewFlare();
+test('a double press on Save saves once', async () => {
+  const app = await openFlareWithIntensity();
 
   await pressButtonTwice('Save flare');
 
   expect(await listStoredFlares(app)).toHaveLength(1);
+  expect(app.services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+});
+
+test('a confirmed deletion removes the flare', async () => {
+  const app = await launchApp({ url: `/flare?id=${activeFlare.id}`, records: { flares: [activeFlare] } });
+
+  await pressButton('Delete flare');
+  await pressButton('Delete');
+
+  expect(await listStoredFlares(app)).toEqual([]);
 });
 
 test('the editor shows the safety line', async () => {
@@ -161,14 +192,20 @@ describe('the active flare on Today', () => {
     expect(screen.getByText('Flare, day 2')).toBeOnTheScreen();
   });
 
-  test('its sixth day asks nothing', async () => {
+  test('on its sixth day, the card does not ask whether it is still going', async () => {
     await launchApp({ records: { flares: [buildFlare({ startDate: '2027-01-07' })] } });
 
     expect(screen.getByText('Flare, day 6')).toBeOnTheScreen();
     expect(screen.queryByText(/Is it still going/)).toBeNull();
   });
 
-  test('from its seventh day, the day it eased can be picked', async () => {
+  test('on its seventh day, the card asks whether it is still going', async () => {
+    await launchApp({ records: { flares: [buildFlare({ startDate: '2027-01-06' })] } });
+
+    expect(screen.getByText(/Is it still going/)).toBeOnTheScreen();
+  });
+
+  test('"It eased earlier" ends it on the picked day', async () => {
     const app = await launchApp({ records: { flares: [buildFlare({ startDate: '2027-01-06' })] } });
 
     await pressButton('It eased earlier');

@@ -18,7 +18,7 @@ test('a garment that is saved from Today is offered by the timer', async () => {
   expect(screen.getByRole('button', { name: 'Put on' })).toBeOnTheScreen();
 });
 
-test('a garment needs a name and an area', async () => {
+test('a garment without a name and an area gets a message for each', async () => {
   await launchApp({ url: '/garment' });
 
   await pressButton('Save garment');
@@ -39,7 +39,7 @@ test('the list shows days worn and average comfort', async () => {
   expect(screen.getByText('Worn 2 days · Comfort 3.5 of 5')).toBeOnTheScreen();
 });
 
-test('a retired garment is no longer offered', async () => {
+test('a retired garment is no longer offered by the timer', async () => {
   const garment = buildGarment();
   await launchApp({ url: `/garment?id=${garment.id}`, records: { garments: [garment] } });
 
@@ -49,20 +49,29 @@ test('a retired garment is no longer offered', async () => {
   expect(screen.getByRole('button', { name: 'Set up the wear timer' })).toBeOnTheScreen();
 });
 
-test.each([
-  ['2026-07-12', 1],
-  ['2026-07-13', 0],
-])('a six-month garment first worn on %s shows %i replacement notes', async (firstWornOn, expectedCount) => {
-  await launchApp({ records: { garments: [buildGarment({ firstWornOn })] } });
+describe('the replacement note of a six-month garment', () => {
+  const dueGarment = buildGarment({ firstWornOn: '2026-07-12' });
 
-  expect(screen.queryAllByText(REPLACEMENT_NOTE)).toHaveLength(expectedCount);
-});
+  test('shows from the due date', async () => {
+    await launchApp({ records: { garments: [dueGarment] } });
 
-test('a dismissed replacement note stays away after a restart', async () => {
-  const app = await launchApp({ records: { garments: [buildGarment({ firstWornOn: '2026-06-01' })] } });
+    expect(screen.getByText(REPLACEMENT_NOTE)).toBeOnTheScreen();
+  });
 
-  await pressButton('Dismiss note');
-  await app.relaunch();
+  test('is absent on the day before the due date', async () => {
+    await launchApp({ records: { garments: [buildGarment({ firstWornOn: '2026-07-13' })] } });
 
-  expect(screen.queryByText(REPLACEMENT_NOTE)).toBeNull();
+    expect(screen.getByRole('button', { name: 'Put on' })).toBeOnTheScreen();
+    expect(screen.queryByText(REPLACEMENT_NOTE)).toBeNull();
+  });
+
+  test('stays dismissed after a relaunch', async () => {
+    const app = await launchApp({ records: { garments: [dueGarment] } });
+
+    await pressButton('Dismiss note');
+    await app.relaunch();
+
+    expect(screen.getByRole('button', { name: 'Put on' })).toBeOnTheScreen();
+    expect(screen.queryByText(REPLACEMENT_NOTE)).toBeNull();
+  });
 });

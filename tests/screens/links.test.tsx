@@ -7,7 +7,7 @@ import { pressButton } from '@dev/testing/user-actions';
 /** The URL of every route file, so that a new route is covered without an edit here. */
 const ROUTE_URLS = readdirSync('app', { recursive: true })
   .filter((file) => file.endsWith('.tsx') && !/_layout|\+not-found/.test(file))
-  .map((file) => `/${file.replace(/\(\w+\)\/|index|\.tsx/g, '').replace(/\[\w+\]/, 'hl-01')}`);
+  .map((file) => `/${file.replace(/\(\w+\)\/|index|\.tsx/g, '')}`);
 
 test.each(ROUTE_URLS)('a link to %s does not get past the disclaimer', async (url) => {
   await renderApp(createFakeServices(), url);

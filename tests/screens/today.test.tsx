@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { launchApp } from '@dev/testing/launch-app';
 import { buildCareEntry, buildCheckIn, TODAY, YESTERDAY } from '@dev/testing/records';
+import { listStoredCheckIns } from '@dev/testing/stored-entries';
 import { failWrites, pressButton } from '@dev/testing/user-actions';
-import { getCheckIn } from '@/data/check-ins/check-in-repository';
 
 const COPIED_FIELDS = { pain: 6, impact: 2, mood: 2, bruising: true, areas: [{ area: 'calves', side: 'left' }] };
 const records = {
@@ -14,11 +14,10 @@ test('"Same as yesterday" saves in one tap, without the note or triggers', async
 
   await pressButton('Same as yesterday');
 
-  expect(await app.readDatabase((sql) => getCheckIn(sql, TODAY))).toMatchObject({
-    ...COPIED_FIELDS,
-    triggers: [],
-    note: '',
-  });
+  expect(await listStoredCheckIns(app)).toMatchObject([
+    { date: YESTERDAY },
+    { date: TODAY, ...COPIED_FIELDS, triggers: [], note: '' },
+  ]);
 });
 
 test('Undo removes the copied check-in', async () => {
@@ -30,7 +29,7 @@ test('Undo removes the copied check-in', async () => {
   expect(screen.getByText('No check-in yet today')).toBeOnTheScreen();
 });
 
-test('a failed copy is shown', async () => {
+test('a copy that fails to save says so', async () => {
   const { services } = await launchApp({ records });
   await failWrites(services);
 
