@@ -1,5 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { createFakeServices } from '@dev/testing/fake-services';
+import { createFakeServices, type FakeServices } from '@dev/testing/fake-services';
 import { advanceTimers, launchApp, settleApp } from '@dev/testing/launch-app';
 import { NOW } from '@dev/testing/records';
 import { pressButton, pressButtonTwice, pressControl, setAppState } from '@dev/testing/user-actions';
@@ -7,46 +7,76 @@ import { unavailableBilling } from '@/api/device/billing';
 import { PLANS_TIMEOUT_MS, PURCHASE_TIMEOUT_MS, RESTORE_TIMEOUT_MS } from '@/constants/subscription';
 import type { Entitlement } from '@/data/subscription/entitlement';
 
-function launchPaywall(services = createFakeServices()) {
-  return launchApp({ url: '/paywall', services });
+type StoreBehavior = ReturnType<FakeServices['billing']['options']['store']['get']>;
+
+const url = '/paywall';
+
+function launchPaywall(storeBehavior: StoreBehavior = 'working') {
+  const services = createFakeServices();
+  services.billing.options.store.set(storeBehavior);
+  return launchApp({ url, services });
 }
 
 describe('plans', () => {
-  test('shows the prices of the store and the renewal terms', async () => {
+  test('each shows the price from the store, with Yearly selected', async () => {
     await launchPaywall();
+
     expect(screen.getByRole('radio', { name: 'Yearly', checked: true })).toHaveTextContent(/\$29\.99/);
     expect(screen.getByRole('radio', { name: 'Monthly', checked: false })).toHaveTextContent(/\$3\.99/);
+  });
+
+  test('the renewal terms are shown with them', async () => {
+    await launchPaywall();
+
     expect(screen.getByText(/Renews automatically until you cancel/)).toBeVisible();
   });
 
-  test('a store that hangs shows loading, then that it is unavailable', async () => {
-    const services = createFakeServices();
-    services.billing.options.store.set('hangs');
-    await launchPaywall(services);
+  test('Subscribe is disabled while they load', async () => {
+    await launchPaywall('hangs');
+
     expect(screen.getByText('Getting prices from the store…')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
+  });
+
+  test('a store that hangs is shown as unavailable after the timeout', async () => {
+    await launchPaywall('hangs');
+
     await advanceTimers(PLANS_TIMEOUT_MS);
+
     expect(screen.getByText('The store isn’t available')).toBeVisible();
   });
 
-  test('the production billing offers no purchase and reports no crash', async () => {
+  test('"Try again" loads them once the store is reachable', async () => {
+    const { services } = await launchPaywall('unreachable');
+    services.billing.options.store.set('working');
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('radio', { name: /Yearly/ })).toBeVisible();
+  });
+});
+
+describe('the production billing', () => {
+  function launchWithProductionBilling() {
     const services = createFakeServices();
     Object.assign(services.billing, unavailableBilling);
-    await launchPaywall(services);
-    await pressButton('Restore');
+    return launchApp({ url, services });
+  }
+
+  test('shows the store as unavailable and offers no purchase', async () => {
+    await launchWithProductionBilling();
+
     expect(screen.getByText('The store isn’t available')).toBeVisible();
-    expect(screen.getByText(/nothing was restored/)).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
-    expect(services.crashReporter.reportedErrors).toEqual([]);
   });
 
-  test('Try again loads the plans once the store is back', async () => {
-    const services = createFakeServices();
-    services.billing.options.store.set('unreachable');
-    await launchPaywall(services);
-    services.billing.options.store.set('working');
-    await pressButton('Try again');
-    expect(screen.getByRole('radio', { name: /Yearly/ })).toBeVisible();
+  test('answers Restore with a message and no crash report', async () => {
+    const { services } = await launchWithProductionBilling();
+
+    await pressButton('Restore');
+
+    expect(screen.getByText(/nothing was restored/)).toBeVisible();
+    expect(services.crashReporter.reportedErrors).toEqual([]);
   });
 });
 
@@ -55,6 +85,7 @@ describe('Subscribe', () => {
     const { services } = await launchPaywall();
     const purchasePlan = jest.spyOn(services.billing, 'purchasePlan');
     await pressControl('radio', /Monthly/);
+
     await pressButtonTwice('Subscribe');
 
     expect(purchasePlan.mock.calls).toEqual([['plus.monthly']]);
@@ -62,7 +93,8 @@ describe('Subscribe', () => {
 
   test('closes the Paywall with a message', async () => {
     const app = await launchPaywall();
-    await pressButtonTwice('Subscribe');
+
+    await pressButton('Subscribe');
 
     expect(app.getPathname()).toBe('/');
     expect(screen.getByText('Lulltide Plus is active.')).toBeVisible();
@@ -72,15 +104,16 @@ describe('Subscribe', () => {
     ['cancels', /Purchase cancelled/],
     ['declines', /The purchase didn’t finish/],
     ['defers', /hasn’t confirmed your purchase yet/],
-  ] as const)('a store that %s leaves the user on the Paywall with a message', async (behavior, message) => {
-    const app = await launchPaywall();
-    app.services.billing.options.store.set(behavior);
+  ] as const)('leaves the user on the Paywall with a message when the store %s', async (storeBehavior, message) => {
+    const app = await launchPaywall(storeBehavior);
+
     await pressButton('Subscribe');
+
     expect(screen.getByText(message)).toBeVisible();
-    expect(app.getPathname()).toBe('/paywall');
+    expect(app.getPathname()).toBe(url);
   });
 
-  test('a purchase that completes after its timeout still activates Plus', async () => {
+  test('closes the Paywall when the purchase completes after its timeout', async () => {
     const app = await launchPaywall();
     let resolvePurchase: (entitlement: Entitlement) => void = () => undefined;
     jest
@@ -89,66 +122,82 @@ describe('Subscribe', () => {
     await pressButton('Subscribe');
     await advanceTimers(PURCHASE_TIMEOUT_MS);
     expect(screen.getByText(/The purchase didn’t finish/)).toBeVisible();
+
     resolvePurchase({ active: true, checkedAt: NOW.instant });
     await settleApp();
-    expect(app.getPathname()).toBe('/');
-  });
 
-  test('Restore is ignored during a purchase', async () => {
-    const { services } = await launchPaywall();
-    const restorePurchases = jest.spyOn(services.billing, 'restorePurchases');
-    services.billing.options.store.set('hangs');
-    fireEvent.press(screen.getByRole('button', { name: 'Subscribe' }));
-    await pressButton('Restore');
-    expect(restorePurchases).not.toHaveBeenCalled();
-    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeBusy();
+    expect(app.getPathname()).toBe('/');
   });
 });
 
 describe('Restore', () => {
-  test('a valid purchase closes the Paywall', async () => {
+  test('closes the Paywall when there is a valid purchase', async () => {
     const app = await launchPaywall();
     app.services.billing.options.subscription.set('restorable');
+
     await pressButton('Restore');
+
     expect(app.getPathname()).toBe('/');
   });
 
   test('says when there is nothing to restore', async () => {
     await launchPaywall();
+
     await pressButton('Restore');
+
     expect(screen.getByText(/no subscription to restore/)).toBeVisible();
   });
 
-  test('a store that hangs ends in a message', async () => {
+  test('ends in a message after the timeout when the store hangs', async () => {
     const { services } = await launchPaywall();
     services.billing.options.store.set('hangs');
+
     await pressButton('Restore');
     await advanceTimers(RESTORE_TIMEOUT_MS);
+
     expect(screen.getByText(/nothing was restored/)).toBeVisible();
+  });
+
+  test('is ignored during a purchase', async () => {
+    const { services } = await launchPaywall();
+    const restorePurchases = jest.spyOn(services.billing, 'restorePurchases');
+    services.billing.options.store.set('hangs');
+    fireEvent.press(screen.getByRole('button', { name: 'Subscribe' }));
+
+    await pressButton('Restore');
+
+    expect(restorePurchases).not.toHaveBeenCalled();
+    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeBusy();
   });
 });
 
 describe('navigation', () => {
-  test('Close works while the store hangs', async () => {
+  test('Close leaves the Paywall while a purchase hangs', async () => {
     const app = await launchPaywall();
     app.services.billing.options.store.set('hangs');
     await pressButton('Subscribe');
+
     await pressButton('Close');
+
     expect(app.getPathname()).toBe('/');
   });
 
   test.each(['Terms', 'Privacy'])('%s opens a page in the app', async (name) => {
     await launchPaywall();
+
     await pressButton(name);
+
     expect(screen.getByRole('heading', { name })).toBeVisible();
   });
 
-  test('closes on return from Terms if Plus became active meanwhile', async () => {
+  test('the Paywall closes on return from Terms if Plus became active meanwhile', async () => {
     const app = await launchPaywall();
     await pressButton('Terms');
     app.services.billing.options.subscription.set('active');
     await setAppState(app.services, 'active');
+
     await pressButton('Back');
+
     expect(app.getPathname()).toBe('/');
   });
 });

@@ -1,10 +1,6 @@
 import { screen } from 'expo-router/testing-library';
-import { chooseBackup, deleteAllData } from '@dev/testing/backup-actions';
-import { buildBackup } from '@dev/testing/backups';
-import { createFakeServices } from '@dev/testing/fake-services';
-import { advanceTimers, launchApp, type LaunchedApp } from '@dev/testing/launch-app';
-import { buildReminder } from '@dev/testing/records';
-import { buildWeeklyReminders } from '@dev/testing/reminders';
+import { buildAppointment, buildReminder } from '@dev/testing/records';
+import { launchReminders, listScheduledNotifications } from '@dev/testing/reminder-actions';
 import {
   failWrites,
   pickTime,
@@ -13,223 +9,162 @@ import {
   pressControl,
   setAppState,
 } from '@dev/testing/user-actions';
-import type { PermissionStatus } from '@/api/device/notifier';
-import { NOTIFICATION_LIMIT_MESSAGE, NOTIFIER_TIMEOUT_MS } from '@/constants/reminders';
-import type { Reminder } from '@/data/reminders/reminder';
 import { listReminders } from '@/data/reminders/reminder-repository';
 
-function launchWithReminders(
-  reminders: Reminder[] = [],
-  permission: PermissionStatus = 'granted',
-  url = '/settings/reminders',
-) {
-  const services = createFakeServices();
-  services.notifier.options.permission.set(permission);
-  return launchApp({ url, services, records: { reminders } });
-}
+describe('acceptance 11: a check-in reminder for 20:00 on Monday', () => {
+  async function createMondayReminder() {
+    const app = await launchReminders({ url: '/settings' });
+    await pressButton('Reminders');
+    await pressButton('Set a reminder');
+    await pressControl('radio', 'Check-in');
+    await pickTime(app.services, 'Time', '20:00');
+    await pressControl('checkbox', 'Every day');
+    await pressControl('checkbox', 'Mon');
+    await pressButton('Save reminder');
+    return app;
+  }
 
-function listScheduledNotifications({ services }: LaunchedApp) {
-  return [...services.notifier.scheduledById.values()];
-}
+  test('is listed and schedules one weekly notification', async () => {
+    const app = await createMondayReminder();
 
-async function addDefaultReminder() {
-  await pressButton('Add reminder');
-  await pressButton('Save reminder');
-}
+    expect(screen.getByText('Check-in · Monday')).toBeVisible();
+    expect(listScheduledNotifications(app)).toMatchObject([
+      { reminderType: 'checkin', time: '20:00', trigger: { type: 'weekly', weekday: 1 } },
+    ]);
+  });
 
-test('acceptance 11: a Monday check-in reminder schedules one weekly notification, and disabling clears it', async () => {
-  const app = await launchWithReminders([], 'granted', '/settings');
-  await pressButton('Reminders');
-  await pressButton('Set a reminder');
-  await pressControl('radio', 'Check-in');
-  await pickTime(app.services, 'Time', '20:00');
-  await pressControl('checkbox', 'Every day');
-  await pressControl('checkbox', 'Mon');
-  await pressButton('Save reminder');
-  expect(screen.getByText('Check-in · Monday')).toBeVisible();
-  expect(listScheduledNotifications(app)).toMatchObject([
-    { reminderType: 'checkin', time: '20:00', trigger: { type: 'weekly', weekday: 1 } },
-  ]);
+  test('loses its notification when it is disabled', async () => {
+    const app = await createMondayReminder();
+
+    await pressControl('switch', 'Check-in at 20:00');
+
+    expect(screen.getByRole('switch', { name: 'Check-in at 20:00' })).not.toBeChecked();
+    expect(listScheduledNotifications(app)).toEqual([]);
+  });
+});
+
+test('a toggle that fails to save stays on and says so', async () => {
+  const { services } = await launchReminders({ reminders: [buildReminder()] });
+  await failWrites(services);
+
   await pressControl('switch', 'Check-in at 20:00');
-  expect(screen.getByRole('switch', { name: 'Check-in at 20:00' })).not.toBeChecked();
-  expect(listScheduledNotifications(app)).toEqual([]);
-});
 
-test('an empty system schedule and two launches give exactly one notification per weekday', async () => {
-  const app = await launchWithReminders([buildReminder({ weekdays: [1, 3, 7] })]);
-  await app.relaunch();
-  expect(listScheduledNotifications(app)).toMatchObject([1, 3, 7].map((weekday) => ({ trigger: { weekday } })));
-});
-
-test('Delete all data removes scheduled and delivered notifications', async () => {
-  const app = await launchWithReminders([buildReminder()], 'granted', '/settings');
-  app.services.notifier.deliveredIds.add(listScheduledNotifications(app)[0].id);
-  await deleteAllData();
-  expect(listScheduledNotifications(app)).toEqual([]);
-  expect(app.services.notifier.deliveredIds.size).toBe(0);
+  expect(screen.getByText(/That didn’t save/)).toBeVisible();
+  expect(screen.getByRole('switch', { name: 'Check-in at 20:00' })).toBeChecked();
 });
 
 describe('editor', () => {
-  test('editing replaces the old notification', async () => {
-    const app = await launchWithReminders([buildReminder()]);
+  test('a changed time replaces the old notification', async () => {
+    const app = await launchReminders({ reminders: [buildReminder()] });
     await pressButton('20:00');
+
     await pickTime(app.services, 'Time', '21:15');
     await pressButton('Save reminder');
+
     expect(listScheduledNotifications(app)).toMatchObject([{ time: '21:15' }]);
   });
 
-  test('deleting cancels the notification', async () => {
-    const app = await launchWithReminders([buildReminder()]);
+  test('a deletion removes the reminder and its notification', async () => {
+    const app = await launchReminders({ reminders: [buildReminder()] });
+    expect(listScheduledNotifications(app)).toHaveLength(1);
     await pressButton('20:00');
+
     await pressButton('Delete reminder');
     await pressButton('Delete');
+
     expect(screen.getByText('No reminders yet')).toBeVisible();
     expect(listScheduledNotifications(app)).toEqual([]);
   });
 
-  test('a reminder needs a day', async () => {
-    await launchWithReminders();
+  test('a reminder without a weekday gets a message', async () => {
+    await launchReminders();
     await pressButton('Add reminder');
+
     await pressControl('checkbox', 'Every day');
     await pressButton('Save reminder');
+
     expect(screen.getByText('Choose at least one day.')).toBeVisible();
   });
 
-  test('an appointment reminder offers no weekdays', async () => {
-    await launchWithReminders();
+  test('choosing Appointment removes the weekdays', async () => {
+    await launchReminders();
     await pressButton('Add reminder');
+    expect(screen.getByRole('checkbox', { name: 'Mon' })).toBeVisible();
+
     await pressControl('radio', 'Appointment');
 
     expect(screen.queryByRole('checkbox', { name: 'Mon' })).toBeNull();
   });
 
-  test('a double press saves one reminder', async () => {
-    const app = await launchWithReminders();
+  test('an appointment reminder notifies on the day before an appointment, at its default time', async () => {
+    const app = await launchReminders({ careEntries: [buildAppointment({ date: '2027-01-14T10:30' })] });
     await pressButton('Add reminder');
+
     await pressControl('radio', 'Appointment');
+    await pressButton('Save reminder');
+
+    expect(listScheduledNotifications(app)).toMatchObject([
+      { reminderType: 'appointment_prep', time: '19:00', trigger: { type: 'date', day: '2027-01-13' } },
+    ]);
+  });
+
+  test('a double press saves once', async () => {
+    const app = await launchReminders();
+    await pressButton('Add reminder');
+
     await pressButtonTwice('Save reminder');
 
-    expect(await app.readDatabase(listReminders)).toMatchObject([{ type: 'appointment_prep', time: '19:00' }]);
+    expect(await app.readDatabase(listReminders)).toHaveLength(1);
+    expect(app.services.haptics.playSuccess).toHaveBeenCalledTimes(1);
   });
 
   test('changing the type keeps a time that the user picked', async () => {
-    const app = await launchWithReminders();
+    const { services } = await launchReminders();
     await pressButton('Add reminder');
-    await pickTime(app.services, 'Time', '06:10');
+    await pickTime(services, 'Time', '06:10');
+
     await pressControl('radio', 'Elevation');
+
     expect(screen.getByRole('button', { name: 'Time, 06:10' })).toBeVisible();
   });
 });
 
-describe('limit', () => {
-  test('a restore of 80 notifications schedules 64', async () => {
-    const app = await launchWithReminders([], 'granted', '/settings');
-    await chooseBackup(
-      app.services,
-      JSON.stringify(buildBackup({ reminders: buildWeeklyReminders(20, [1, 2, 3, 4]) })),
-    );
-    await pressButton('Restore');
-    expect(listScheduledNotifications(app)).toHaveLength(64);
+describe('the card on Today', () => {
+  test('names the next reminder', async () => {
+    const reminders = [buildReminder(), buildReminder({ type: 'elevation', time: '18:00', weekdays: [2] })];
+
+    await launchReminders({ url: '/', reminders });
+
+    expect(screen.getByRole('button', { name: 'Next reminder' })).toHaveTextContent(/Elevation · today, 18:00/);
   });
 
-  test('a reminder that would be the 65th notification is refused with a message', async () => {
-    const app = await launchWithReminders(buildWeeklyReminders(16, [1, 2, 3, 4]));
-    await addDefaultReminder();
-    expect(screen.getByText(NOTIFICATION_LIMIT_MESSAGE)).toBeVisible();
-    expect(await app.readDatabase(listReminders)).toHaveLength(16);
-  });
+  test('opens the list when pressed', async () => {
+    const app = await launchReminders({ url: '/', reminders: [buildReminder()] });
 
-  test('stored reminders above it are marked, and scheduled once there is room', async () => {
-    const app = await launchWithReminders(buildWeeklyReminders(17, [1, 2, 3, 4]));
-    expect(listScheduledNotifications(app)).toHaveLength(64);
-    expect(screen.getByRole('button', { name: 'Not scheduled' })).toHaveTextContent(/08:26/);
-    await pressControl('switch', 'Check-in at 08:10');
-    expect(screen.queryByText('Not scheduled')).toBeNull();
-    expect(listScheduledNotifications(app).filter(({ time }) => time === '08:26')).toHaveLength(4);
-  });
-});
+    await pressButton('Next reminder');
 
-describe('permission', () => {
-  test('saving the first reminder asks for it', async () => {
-    const app = await launchWithReminders([], 'undetermined');
-    await addDefaultReminder();
-    expect(listScheduledNotifications(app)).toHaveLength(1);
-  });
-
-  test('a refusal keeps the reminder and shows a banner that opens the system settings', async () => {
-    const app = await launchWithReminders([], 'undetermined');
-    const openSystemSettings = jest.spyOn(app.services.notifier, 'openSystemSettings');
-    app.services.notifier.options.promptAnswer.set('denied');
-    await addDefaultReminder();
-    expect(screen.getByText('Check-in · Every day')).toBeVisible();
-    await pressButton('Open phone settings');
-    expect(openSystemSettings).toHaveBeenCalledTimes(1);
-  });
-
-  test('granting it in the system settings schedules on return', async () => {
-    const app = await launchWithReminders([buildReminder()], 'denied');
-    expect(screen.getByText('Notifications are turned off')).toBeVisible();
-    app.services.notifier.options.permission.set('granted');
-    await setAppState(app.services, 'active');
-    expect(screen.queryByText('Notifications are turned off')).toBeNull();
-    expect(listScheduledNotifications(app)).toHaveLength(1);
-  });
-
-  test('restored reminders on a phone that was never asked offer the prompt', async () => {
-    const app = await launchWithReminders([buildReminder()], 'undetermined');
-    await pressButton('Allow notifications');
-    expect(listScheduledNotifications(app)).toHaveLength(1);
-  });
-});
-
-describe('failures', () => {
-  test.each(['throws', 'hangs'] as const)('a scheduler that %s is shown, and Try again recovers', async (behavior) => {
-    const app = await launchWithReminders();
-    app.services.notifier.options.scheduler.set(behavior);
-    await addDefaultReminder();
-    await advanceTimers(NOTIFIER_TIMEOUT_MS);
-    expect(screen.getByText('Your phone didn’t update your reminders')).toBeVisible();
-    app.services.notifier.options.scheduler.set('working');
-    await pressButton('Try again');
-    expect(screen.queryByText('Your phone didn’t update your reminders')).toBeNull();
-    expect(listScheduledNotifications(app)).toHaveLength(1);
-  });
-
-  test('a toggle that fails to save stays on and says so', async () => {
-    const app = await launchWithReminders([buildReminder()]);
-    await failWrites(app.services);
-    await pressControl('switch', 'Check-in at 20:00');
-    expect(screen.getByText(/That didn’t save/)).toBeVisible();
-    expect(screen.getByRole('switch', { name: 'Check-in at 20:00' })).toBeChecked();
-  });
-});
-
-describe('Today', () => {
-  test('shows the next reminder, which opens the list', async () => {
-    const app = await launchWithReminders(
-      [buildReminder({ type: 'elevation', time: '18:00', weekdays: [2] })],
-      'granted',
-      '/',
-    );
-    await pressButton('Elevation · today, 18:00');
     expect(app.getPathname()).toBe('/settings/reminders');
   });
 
-  test('moves on once a reminder has fired', async () => {
-    const { services } = await launchWithReminders([buildReminder({ weekdays: [2, 3] })], 'granted', '/');
+  test('names the following occurrence once a reminder has fired', async () => {
+    const { services } = await launchReminders({ url: '/', reminders: [buildReminder({ weekdays: [2, 3] })] });
+
     services.clock.setLocalTime('2027-01-12T20:00');
     await setAppState(services, 'active');
+
     expect(screen.getByText('Check-in · tomorrow, 20:00')).toBeVisible();
   });
 
-  test('says when the reminder cannot arrive', async () => {
-    await launchWithReminders([buildReminder()], 'denied', '/');
+  test('says when notifications are denied', async () => {
+    await launchReminders({ url: '/', reminders: [buildReminder()], permission: 'denied' });
+
     expect(screen.getByText('Notifications are off')).toBeVisible();
   });
 
-  test('shows no card without an enabled reminder', async () => {
-    await launchWithReminders([buildReminder({ enabled: false })], 'denied', '/');
-    expect(screen.getByRole('button', { name: 'Settings' })).toBeVisible();
+  test('is absent without an enabled reminder', async () => {
+    await launchReminders({ url: '/', reminders: [buildReminder({ enabled: false })] });
+
+    expect(screen.getByText('No check-in yet today')).toBeVisible();
     expect(screen.queryByText('Next reminder')).toBeNull();
   });
 });

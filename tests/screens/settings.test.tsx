@@ -11,34 +11,39 @@ function getRow(name: string) {
   return screen.getByRole('button', { name });
 }
 
-test('changes the lipedema status', async () => {
-  const app = await launchApp({ url });
+test('the lipedema status reads "Not set" until one is chosen', async () => {
+  await launchApp({ url });
+
   expect(getRow('Lipedema status')).toHaveTextContent(/Not set/);
-  await pressButton('Lipedema status');
-  await pressControl('radio', 'Suspected');
-  expect(getRow('Lipedema status')).toHaveTextContent(/Suspected/);
-  expect(await app.readDatabase(getSettings)).toMatchObject({ status: 'suspected' });
 });
 
-test('changes how hours are shown', async () => {
+test.each([
+  ['Lipedema status', 'Suspected', { status: 'suspected' }],
+  ['Show hours as', '7 h 30 min', { hoursFormat: 'hoursAndMinutes' }],
+])('in "%s", the choice "%s" is shown and stored', async (rowName, choice, expectedSettings) => {
   const app = await launchApp({ url });
-  await pressButton('Show hours as');
-  await pressControl('radio', '7 h 30 min');
-  expect(getRow('Show hours as')).toHaveTextContent(/7 h 30 min/);
-  expect(await app.readDatabase(getSettings)).toMatchObject({ hoursFormat: 'hoursAndMinutes' });
+
+  await pressButton(rowName);
+  await pressControl('radio', choice);
+
+  expect(getRow(rowName)).toHaveTextContent(choice, { exact: false });
+  expect(await app.readDatabase(getSettings)).toMatchObject(expectedSettings);
 });
 
 test('a choice that fails to save keeps the old value and says so', async () => {
   const app = await launchApp({ url, settings: { status: 'diagnosed' } });
   await failWrites(app.services);
+
   await pressButton('Lipedema status');
   await pressControl('radio', 'Suspected');
+
   expect(screen.getByText(/That didn’t save/)).toBeVisible();
   expect(getRow('Lipedema status')).toHaveTextContent(/Diagnosed/);
 });
 
-test('counts the enabled reminders', async () => {
+test('the Reminders row counts only enabled reminders', async () => {
   await launchApp({ url, records: { reminders: [buildReminder(), buildReminder({ enabled: false })] } });
+
   expect(getRow('Reminders')).toHaveTextContent(/1 on/);
 });
 
@@ -48,49 +53,75 @@ test.each([
   ['Lulltide Plus', '/paywall'],
   ['Privacy', '/settings/privacy'],
   ['Terms', '/settings/terms'],
-])('%s opens %s', async (name, expected) => {
+])('the %s row opens %s', async (name, expectedPathname) => {
   const app = await launchApp({ url });
+
   await pressButton(name);
-  expect(app.getPathname()).toBe(expected);
+
+  expect(app.getPathname()).toBe(expectedPathname);
 });
 
-test('shows the disclaimer', async () => {
+test('the Disclaimer row opens the disclaimer', async () => {
   await launchApp({ url });
+
   await pressButton('Disclaimer');
+
   expect(screen.getByText(DISCLAIMER)).toBeVisible();
 });
 
-test('shows the version', async () => {
+test('the screen shows the app version', async () => {
   await launchApp({ url });
+
   expect(screen.getByText(/^Lulltide \d+\.\d+\.\d+$/)).toBeVisible();
 });
 
 describe('subscription', () => {
-  test('tells a subscriber how to cancel', async () => {
+  test('a free user sees Plus as not active', async () => {
+    await launchApp({ url });
+
+    expect(getRow('Lulltide Plus')).toHaveTextContent(/Not active/);
+  });
+
+  test('the Plus row tells a subscriber how to cancel', async () => {
     await launchApp({ url, hasPlus: true });
+
     await pressButton('Lulltide Plus');
+
     expect(screen.getByText(/To change or cancel your plan/)).toBeOnTheScreen();
   });
 
-  test('a double press on Restore purchases restores once', async () => {
+  test('restoring a valid purchase shows Plus as active', async () => {
+    const { services } = await launchApp({ url });
+    services.billing.options.subscription.set('restorable');
+
+    await pressButton('Restore purchases');
+
+    expect(getRow('Lulltide Plus')).toHaveTextContent(/Active/);
+  });
+
+  test('a double press on "Restore purchases" restores once', async () => {
     const { services } = await launchApp({ url });
     const restorePurchases = jest.spyOn(services.billing, 'restorePurchases');
-    services.billing.options.subscription.set('restorable');
+
     await pressButtonTwice('Restore purchases');
-    expect(getRow('Lulltide Plus')).toHaveTextContent(/Active/);
+
     expect(restorePurchases).toHaveBeenCalledTimes(1);
   });
 
-  test('says when there is nothing to restore', async () => {
+  test('restoring without a purchase says so', async () => {
     await launchApp({ url });
+
     await pressButton('Restore purchases');
+
     expect(screen.getByText(/no subscription to restore/)).toBeVisible();
   });
 
-  test('a failed restore keeps Plus active', async () => {
+  test('a failed restore says so and keeps Plus active', async () => {
     const { services } = await launchApp({ url, hasPlus: true });
     services.billing.options.store.set('unreachable');
+
     await pressButton('Restore purchases');
+
     expect(screen.getByText(/nothing was restored/)).toBeVisible();
     expect(getRow('Lulltide Plus')).toHaveTextContent(/Active/);
   });
