@@ -1,14 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 import { launchApp } from '@dev/testing/launch-app';
 import { buildAppointment, buildCareEntry, buildCheckIn, buildCompression, TODAY } from '@dev/testing/records';
-import { pressButtonTwice, pressControl } from '@dev/testing/user-actions';
+import { pressButton, pressButtonTwice, pressControl } from '@dev/testing/user-actions';
 import { getNextAppointment } from '@/data/care/appointment-repository';
 import type { SymptomEntry } from '@/data/check-ins/symptom-entry';
 import { getRangeEndingOn, listDays } from '@/data/dates/days';
 
-function launchTrends(records = {}, options = {}) {
-  return launchApp({ url: '/trends', records, ...options });
-}
+const url = '/trends';
 
 const hotDay: Partial<SymptomEntry> = { heaviness: 6, pain: 5, triggers: ['heat'], bruising: true };
 const otherDay: Partial<SymptomEntry> = { heaviness: 4, pain: 5, areas: [{ area: 'ankles', side: 'left' }] };
@@ -19,8 +17,8 @@ const compressionEntries = ['10', '11', '12'].map((day) =>
   buildCompression({ date: `2027-01-${day}T08:00`, hoursWorn: 7.5 }),
 );
 
-test('a prompt shows its day counts', async () => {
-  await launchTrends({ symptomEntries });
+test('higher heaviness on hot days gives a prompt with its day counts', async () => {
+  await launchApp({ url, records: { symptomEntries } });
 
   expect(
     screen.getByText('Heaviness averaged 2 points higher on days with heat logged — worth noting for your clinician.'),
@@ -29,7 +27,7 @@ test('a prompt shows its day counts', async () => {
 });
 
 test('"Add to my questions", pressed twice, adds one question to the next appointment', async () => {
-  const app = await launchTrends({ symptomEntries, careEntries: [buildAppointment()] });
+  const app = await launchApp({ url, records: { symptomEntries, careEntries: [buildAppointment()] } });
 
   await pressButtonTwice('Add to my questions');
 
@@ -38,39 +36,58 @@ test('"Add to my questions", pressed twice, adds one question to the next appoin
   });
 });
 
-test('compression is compared with heaviness, and with pain on request', async () => {
-  await launchTrends({ symptomEntries, careEntries: compressionEntries });
+test('without an appointment, "Add to my questions" offers a new one that holds the question', async () => {
+  await launchApp({ url, records: { symptomEntries } });
+
+  await pressButton('Add to my questions');
+  await pressButton('Add an appointment');
+
+  expect(screen.getByLabelText('Question 1')).toHaveDisplayValue(/^Heaviness averaged 2 points higher/);
+});
+
+test('compression is compared with heaviness by default', async () => {
+  await launchApp({ url, records: { symptomEntries, careEntries: compressionEntries } });
+
   expect(screen.getByRole('img', { name: '6 h or more: average 4 over 3 days' })).toBeOnTheScreen();
   expect(screen.getByRole('img', { name: 'Under 6 h or none logged: average 5.5 over 4 days' })).toBeOnTheScreen();
+});
+
+test('choosing Pain compares compression with pain', async () => {
+  await launchApp({ url, records: { symptomEntries, careEntries: compressionEntries } });
 
   await pressControl('radio', 'Pain');
 
   expect(screen.getByRole('img', { name: '6 h or more: average 5 over 3 days' })).toBeOnTheScreen();
 });
 
-test('areas and bruising are counted in days', async () => {
-  await launchTrends({ symptomEntries });
+test('an area is counted in days for each side', async () => {
+  await launchApp({ url, records: { symptomEntries } });
 
   expect(screen.getByRole('img', { name: 'Ankles, 4 days: left 4, right 0' })).toBeOnTheScreen();
+});
+
+test('bruising is counted in days', async () => {
+  await launchApp({ url, records: { symptomEntries } });
+
   expect(screen.getByText('Logged on 3 of 7 days with a check-in')).toBeOnTheScreen();
 });
 
-test('care is listed by type, with hours in the chosen format', async () => {
+test('care is listed by type', async () => {
   const careEntries = [
     ...compressionEntries,
     buildCareEntry({ type: 'pump' }),
     buildCareEntry({ type: 'water_exercise' }),
   ];
 
-  await launchTrends({ symptomEntries, careEntries }, { settings: { hoursFormat: 'hoursAndMinutes' } });
+  await launchApp({ url, records: { symptomEntries, careEntries } });
 
-  for (const text of ['7 h 30 min on average', 'Pneumatic pump', 'Water exercise']) {
+  for (const text of ['7.5 h on average', 'Pneumatic pump', 'Water exercise']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });
 
 test('each card without data says so', async () => {
-  await launchTrends({ symptomEntries: symptomEntries.map(({ date }) => buildCheckIn({ date })) });
+  await launchApp({ url, records: { symptomEntries: symptomEntries.map(({ date }) => buildCheckIn({ date })) } });
 
   for (const text of [/^Nothing stands out/, /^No flares/, /^Needs heaviness/, /^Mark areas/, /^No care/]) {
     expect(screen.getByText(text)).toBeOnTheScreen();

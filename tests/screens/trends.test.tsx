@@ -1,19 +1,15 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { createFakeServices } from '@dev/testing/fake-services';
-import { launchApp, settleApp } from '@dev/testing/launch-app';
-import { buildCheckIn, buildFlare, TODAY } from '@dev/testing/records';
-import { openTab, pressButton, pressControl, setAppState, setRating } from '@dev/testing/user-actions';
+import { launchApp } from '@dev/testing/launch-app';
+import { buildCheckIn, buildFlare, TODAY, YESTERDAY } from '@dev/testing/records';
+import { failReads, openTab, pressButton, pressControl, setAppState, setRating } from '@dev/testing/user-actions';
 import { addDays } from '@/data/dates/days';
 
+const url = '/trends';
 const THRESHOLD_MESSAGE = 'Log at least 5 days to see trends';
 
 /** One check-in for each of `ratings`. The last is on `lastDay`. */
 function buildPainCheckIns(ratings: (number | null)[], lastDay = TODAY) {
   return ratings.map((pain, index) => buildCheckIn({ pain, date: addDays(lastDay, index + 1 - ratings.length) }));
-}
-
-function launchTrends(records = {}, options = {}) {
-  return launchApp({ url: '/trends', records, ...options });
 }
 
 /** Taps a chart in which each of 7 days is 40 points wide, after an axis of 24. */
@@ -25,21 +21,33 @@ function tapChart(name: RegExp, locationX: number) {
   fireEvent(chart, 'responderRelease', event);
 }
 
-test('acceptance 6: four check-ins show the threshold message, and a fifth renders the chart', async () => {
-  await launchApp({ records: { symptomEntries: buildPainCheckIns([3, 4, 5, 6], addDays(TODAY, -1)) } });
-  await openTab('Trends');
-  expect(screen.getByText(THRESHOLD_MESSAGE)).toBeOnTheScreen();
-  expect(screen.getByText(/^4 of 5 days/)).toBeOnTheScreen();
+describe('acceptance 6: charts need five check-ins', () => {
+  const records = { symptomEntries: buildPainCheckIns([3, 4, 5, 6], YESTERDAY) };
 
-  await pressButton('Add a check-in');
-  await setRating('Pain', 7);
-  await pressButton('Save check-in');
+  test('four show the threshold message in place of the chart', async () => {
+    await launchApp({ records });
 
-  expect(screen.queryByText(THRESHOLD_MESSAGE)).toBeNull();
-  expect(
-    screen.getByRole('img', { name: /^Pain chart.* Average 5 of 10 over 5 rated days\. Lowest 3, highest 7\./ }),
-  ).toBeOnTheScreen();
-  expect(screen.getByTestId('daily-dots', { includeHiddenElements: true }).props.d.match(/M/g)).toHaveLength(5);
+    await openTab('Trends');
+
+    expect(screen.getByText(THRESHOLD_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText(/^4 of 5 days/)).toBeOnTheScreen();
+    expect(screen.queryByRole('img', { name: /^Pain chart/ })).toBeNull();
+  });
+
+  test('a fifth renders the chart with five points', async () => {
+    await launchApp({ url, records });
+
+    await pressButton('Add a check-in');
+    await setRating('Pain', 7);
+    await pressButton('Save check-in');
+
+    expect(screen.queryByText(THRESHOLD_MESSAGE)).toBeNull();
+    expect(
+      screen.getByRole('img', { name: /^Pain chart.* Average 5 of 10 over 5 rated days\. Lowest 3, highest 7\./ }),
+    ).toBeOnTheScreen();
+    // Each point is one "M" command of the SVG path.
+    expect(screen.getByTestId('daily-dots', { includeHiddenElements: true }).props.d.match(/M/g)).toHaveLength(5);
+  });
 });
 
 test('acceptance 7: of three flares, the two tagged heat give heat a count of 2', async () => {
@@ -49,35 +57,39 @@ test('acceptance 7: of three flares, the two tagged heat give heat a count of 2'
     buildFlare({ startDate: '2027-01-11', triggers: ['standing', 'heat'] }),
   ];
 
-  await launchTrends({ flares });
+  await launchApp({ url, records: { flares } });
 
   expect(screen.getByText('3 flares in these 7 days')).toBeOnTheScreen();
   expect(screen.getByRole('img', { name: 'Heat, 2 flares' })).toHaveTextContent('Heat2');
 });
 
 test('"Add a check-in" opens the latest day that has none', async () => {
-  await launchTrends({ symptomEntries: buildPainCheckIns([3, 4]) });
+  await launchApp({ url, records: { symptomEntries: buildPainCheckIns([3, 4]) } });
 
   await pressButton('Add a check-in');
 
   expect(screen.getByText(/^Sunday,? 10 January/)).toBeOnTheScreen();
 });
 
-test('a deletion shows at once', async () => {
-  await launchTrends({ symptomEntries: buildPainCheckIns([3, 4, 5, 6, 7]) });
+test('deleting one of five check-ins replaces the chart with the threshold message', async () => {
+  await launchApp({ url, records: { symptomEntries: buildPainCheckIns([3, 4, 5, 6, 7]) } });
+  expect(screen.getByRole('img', { name: /^Pain chart/ })).toBeOnTheScreen();
   await openTab('History');
-  fireEvent.press(screen.getAllByRole('button', { name: /Pain 7/ })[0]);
-  await settleApp();
+  await pressButton('Pain 7');
 
-  await pressButton(/^Delete/);
+  await pressButton('Delete check-in');
   await pressButton('Delete');
   await openTab('Trends');
 
   expect(screen.getByText(THRESHOLD_MESSAGE)).toBeOnTheScreen();
 });
 
-test('the range moves on when the app returns on a later day', async () => {
-  const { services } = await launchTrends({ symptomEntries: buildPainCheckIns([3, 4, 5, 6, 7], '2027-01-10') });
+test('the range advances when the app returns on a later day', async () => {
+  const { services } = await launchApp({
+    url,
+    records: { symptomEntries: buildPainCheckIns([3, 4, 5, 6, 7], '2027-01-10') },
+  });
+  expect(screen.getByRole('img', { name: /^Pain chart/ })).toBeOnTheScreen();
 
   services.clock.setLocalTime('2027-01-13T08:00');
   await setAppState(services, 'active');
@@ -85,13 +97,11 @@ test('the range moves on when the app returns on a later day', async () => {
   expect(screen.getByText(THRESHOLD_MESSAGE)).toBeOnTheScreen();
 });
 
-test('a failed load offers a retry', async () => {
-  const services = createFakeServices();
-  await launchApp({ services });
-  const connection = await services.databaseStorage.openConnection();
-  const spy = jest.spyOn(connection, 'getAllAsync').mockRejectedValue(new Error('disk I/O error'));
+test('"Try again" loads the screen after a failed read', async () => {
+  const { services } = await launchApp();
+  const restoreReads = await failReads(services);
   await openTab('Trends');
-  spy.mockRestore();
+  restoreReads();
 
   await pressButton('Try again');
 
@@ -108,16 +118,16 @@ describe('charts', () => {
     [124, /^Fri,? 8 Jan: 6 of 10 · average 5 · flare$/],
     [164, /^Sat,? 9 Jan: not rated · average 5$/],
     [204, /^Sun,? 10 Jan: 0 of 10 · average 4$/],
-  ])('a tap at x = %i reads out %s', async (x, expected) => {
-    await launchTrends(records);
+  ])('a tap at x = %i reads out %s', async (locationX, expected) => {
+    await launchApp({ url, records });
 
-    tapChart(/^Pain chart/, x);
+    tapChart(/^Pain chart/, locationX);
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   test('each chosen symptom has its own chart', async () => {
-    await launchTrends(records);
+    await launchApp({ url, records });
 
     await pressControl('checkbox', 'Impact');
 
@@ -126,7 +136,7 @@ describe('charts', () => {
   });
 
   test('a symptom without ratings says so', async () => {
-    await launchTrends(records);
+    await launchApp({ url, records });
 
     await pressControl('checkbox', 'Mood');
 
@@ -134,7 +144,7 @@ describe('charts', () => {
   });
 
   test('a subscriber sees the previous period', async () => {
-    await launchTrends(records, { hasPlus: true });
+    await launchApp({ url, records, hasPlus: true });
 
     await pressControl('radio', '7 days');
 
@@ -142,14 +152,14 @@ describe('charts', () => {
   });
 
   test('a free user does not see the previous period', async () => {
-    await launchTrends(records);
+    await launchApp({ url, records });
 
     expect(screen.getByText('6 of 7 days rated')).toBeOnTheScreen();
     expect(screen.queryByText(/^Previous/)).toBeNull();
   });
 
   test('a locked range opens the Paywall, and is shown after Restore', async () => {
-    const { services } = await launchTrends(records);
+    const { services } = await launchApp({ url, records });
     services.billing.options.subscription.set('restorable');
 
     await pressControl('radio', '90 days, with Plus');
@@ -159,7 +169,8 @@ describe('charts', () => {
   });
 
   test('a lapsed subscription falls back to 7 days', async () => {
-    const { services } = await launchTrends(records, { hasPlus: true });
+    const { services } = await launchApp({ url, records, hasPlus: true });
+    expect(screen.getByText('7 of 30 days rated')).toBeOnTheScreen();
 
     services.billing.options.subscription.set('none');
     await setAppState(services, 'active');
