@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DOUBLE_PRESS_INTERVAL_MS } from '@/constants/limits';
 import type { Routine } from '@/data/routines/routine';
+import { SEATED_ROUTINE } from '../stand-ins/sample-routines';
 import type { FakeServices } from './fake-services';
-import { advanceTimers, settleApp } from './launch-app';
+import { advanceTimers, launchApp, settleApp } from './launch-app';
 import { pressButton } from './user-actions';
+
+export const SAFETY_HEADLINE = 'Stop if anything feels sharp, sudden or unusual.';
 
 /** Opens `routine` from its row in the list. */
 export async function openRoutine(routine: Routine) {
@@ -13,6 +16,7 @@ export async function openRoutine(routine: Routine) {
   await settleApp();
 }
 
+/** Passes the safety card, and waits until the player accepts a press on Stop. */
 export async function startRoutine(routine: Routine) {
   await openRoutine(routine);
   await pressButton('I’m ready');
@@ -33,6 +37,14 @@ export function getCurrentPlayer({ videoPlayers }: FakeServices) {
 export async function advancePlayback(services: FakeServices, durationSec: number) {
   act(() => getCurrentPlayer(services).advancePlayback(durationSec));
   await settleApp();
+}
+
+/** Launches the app as a free user and plays the first `playedSec` of `routine`. */
+export async function launchPlayer(playedSec = 0, routine = SEATED_ROUTINE) {
+  const app = await launchApp({ url: '/routines' });
+  await startRoutine(routine);
+  await advancePlayback(app.services, playedSec);
+  return app;
 }
 
 export async function emitVideoEvent(services: FakeServices, type: 'ready' | 'buffering' | 'failed' | 'ended') {

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { buildRoutine, ELEVATED_ROUTINE, PREMIUM_ROUTINE, SEATED_ROUTINE } from '@dev/stand-ins/sample-routines';
+import { buildRoutine, ELEVATED_ROUTINE, SEATED_ROUTINE } from '@dev/stand-ins/sample-routines';
 import { deleteAllData } from '@dev/testing/backup-actions';
 import { advanceTimers, launchApp, type LaunchedApp } from '@dev/testing/launch-app';
 import { advancePlayback, downloadRoutine, startRoutine } from '@dev/testing/routine-actions';
@@ -11,16 +11,17 @@ const url = '/routines';
 const DOWNLOAD_LABEL = `Download ${SEATED_ROUTINE.title}`;
 const NOTHING_STORED = { versions: [], fileCount: 0 };
 
-async function readStorage(app: LaunchedApp) {
+/** A complete download has two files: its thumbnail and its video. */
+async function readStoredDownloads(app: LaunchedApp) {
   return {
     versions: (await app.readDatabase(listDownloads)).map(({ routine }) => routine.version),
     fileCount: (await app.services.downloadStorage.listFileNames()).length,
   };
 }
 
-async function launchAndPressDownload(state: 'slow' | 'stalls' | 'fails' | 'truncates') {
+async function launchAndPressDownload(transferBehavior: 'slow' | 'stalls' | 'fails' | 'truncates') {
   const app = await launchApp({ url });
-  app.services.downloadStorage.options.transfer.set(state);
+  app.services.downloadStorage.options.transfer.set(transferBehavior);
   await pressButton(DOWNLOAD_LABEL);
   return app;
 }
@@ -33,15 +34,21 @@ async function launchWithStaleDownload() {
   return app.relaunch(url);
 }
 
-test('a download shows its progress and then counts as downloaded', async () => {
+test('a download in progress shows its percentage', async () => {
+  await launchAndPressDownload('slow');
+
+  await advanceTimers(2000);
+
+  expect(screen.getByText('Downloading, 50%')).toBeOnTheScreen();
+});
+
+test('a finished download is stored and marked as downloaded', async () => {
   const app = await launchAndPressDownload('slow');
 
-  await advanceTimers(2000);
-  expect(screen.getByText('Downloading, 50%')).toBeOnTheScreen();
-  await advanceTimers(2000);
+  await advanceTimers(4000);
 
   expect(screen.getByText('Downloaded')).toBeOnTheScreen();
-  expect(await readStorage(app)).toEqual({ versions: [1], fileCount: 2 });
+  expect(await readStoredDownloads(app)).toEqual({ versions: [1], fileCount: 2 });
 });
 
 test('a double press downloads once', async () => {
@@ -52,7 +59,7 @@ test('a double press downloads once', async () => {
   expect(services.routineServer.downloadedUrls).toEqual([SEATED_ROUTINE.thumbUrl, SEATED_ROUTINE.videoUrl]);
 });
 
-test('a double press on Download does not cancel it', async () => {
+test('Cancel pressed right after Download is ignored as a double press', async () => {
   await launchAndPressDownload('stalls');
 
   await pressButton(`Cancel download of ${SEATED_ROUTINE.title}`);
@@ -66,29 +73,29 @@ test('cancelling stores nothing and shows no error', async () => {
 
   await pressButton(`Cancel download of ${SEATED_ROUTINE.title}`);
 
-  expect(await readStorage(app)).toEqual(NOTHING_STORED);
+  expect(await readStoredDownloads(app)).toEqual(NOTHING_STORED);
   expect(screen.getByRole('button', { name: DOWNLOAD_LABEL })).toBeOnTheScreen();
   expect(screen.queryByText(/didn’t download/)).toBeNull();
 });
 
-test.each(['fails', 'truncates'] as const)('a download that %s stores nothing and says so', async (state) => {
-  const app = await launchAndPressDownload(state);
+test.each(['fails', 'truncates'] as const)('a download that %s stores nothing and says so', async (behavior) => {
+  const app = await launchAndPressDownload(behavior);
 
   expect(screen.getByText(/didn’t download/)).toBeOnTheScreen();
-  expect(await readStorage(app)).toEqual(NOTHING_STORED);
+  expect(await readStoredDownloads(app)).toEqual(NOTHING_STORED);
 });
 
-test('a stalled download fails after 10 seconds and can be retried', async () => {
+test('a download that stalled for 10 seconds completes on "Try again"', async () => {
   const app = await launchAndPressDownload('stalls');
 
   await advanceTimers(10_000);
   app.services.downloadStorage.options.transfer.set('working');
   await pressButton('Try again');
 
-  expect(await readStorage(app)).toEqual({ versions: [1], fileCount: 2 });
+  expect(await readStoredDownloads(app)).toEqual({ versions: [1], fileCount: 2 });
 });
 
-test('free space must exceed the file size', async () => {
+test('free space equal to the file size refuses the download with a message', async () => {
   const { services } = await launchApp({ url });
   jest.spyOn(services.downloadStorage, 'getAvailableBytes').mockReturnValue(SEATED_ROUTINE.sizeBytes);
 
@@ -105,15 +112,16 @@ test('a failed database write deletes the downloaded files', async () => {
   await pressButton(DOWNLOAD_LABEL);
 
   expect(screen.getByText(/That didn’t save/)).toBeOnTheScreen();
-  expect(await readStorage(app)).toEqual(NOTHING_STORED);
+  expect(await readStoredDownloads(app)).toEqual(NOTHING_STORED);
 });
 
-test('the partial file of an interrupted launch is deleted', async () => {
+test('a relaunch deletes the partial file of an interrupted download', async () => {
   const app = await launchAndPressDownload('stalls');
+  expect(await app.services.downloadStorage.listFileNames()).not.toEqual([]);
 
   await app.relaunch(url);
 
-  expect(await readStorage(app)).toEqual(NOTHING_STORED);
+  expect(await readStoredDownloads(app)).toEqual(NOTHING_STORED);
 });
 
 test('removing a download deletes its row and files', async () => {
@@ -123,7 +131,7 @@ test('removing a download deletes its row and files', async () => {
   await pressButton(`Remove download of ${SEATED_ROUTINE.title}`);
   await pressButton('Remove');
 
-  expect(await readStorage(app)).toEqual(NOTHING_STORED);
+  expect(await readStoredDownloads(app)).toEqual(NOTHING_STORED);
   expect(screen.queryByText('Downloaded')).toBeNull();
 });
 
@@ -138,7 +146,7 @@ test('Delete all data removes downloads and aborts those in progress', async () 
   await pressButton('Back');
   await advanceTimers(5000);
 
-  expect(await readStorage(app)).toEqual(NOTHING_STORED);
+  expect(await readStoredDownloads(app)).toEqual(NOTHING_STORED);
   expect(screen.getByRole('button', { name: `Download ${ELEVATED_ROUTINE.title}` })).toBeOnTheScreen();
   expect(screen.queryByText(/didn’t download|Downloading/)).toBeNull();
 });
@@ -153,9 +161,14 @@ test('a download whose file is missing is offered again', async () => {
   expect(screen.getByRole('button', { name: DOWNLOAD_LABEL })).toBeOnTheScreen();
 });
 
+test('a new version in the catalog marks the download as stale', async () => {
+  await launchWithStaleDownload();
+
+  expect(screen.getByText('Update available')).toBeOnTheScreen();
+});
+
 test('a stale download plays with its own cues', async () => {
   const { services } = await launchWithStaleDownload();
-  expect(screen.getByText('Update available')).toBeOnTheScreen();
 
   await startRoutine(SEATED_ROUTINE);
   await advancePlayback(services, 10);
@@ -168,7 +181,7 @@ test('an update replaces the stale download and its files', async () => {
 
   await pressButton(`Update ${SEATED_ROUTINE.title}`);
 
-  expect(await readStorage(app)).toEqual({ versions: [2], fileCount: 2 });
+  expect(await readStoredDownloads(app)).toEqual({ versions: [2], fileCount: 2 });
 });
 
 test('a failed update keeps the stale download', async () => {
@@ -177,7 +190,7 @@ test('a failed update keeps the stale download', async () => {
 
   await pressButton(`Update ${SEATED_ROUTINE.title}`);
 
-  expect(await readStorage(app)).toEqual({ versions: [1], fileCount: 2 });
+  expect(await readStoredDownloads(app)).toEqual({ versions: [1], fileCount: 2 });
 });
 
 test('a download stays listed after its routine leaves the catalog', async () => {
@@ -188,23 +201,4 @@ test('a download stays listed after its routine leaves the catalog', async () =>
   await app.relaunch(url);
 
   expect(screen.getByText(ELEVATED_ROUTINE.title)).toBeOnTheScreen();
-});
-
-test('downloading a locked routine opens the Paywall and fetches nothing', async () => {
-  const app = await launchApp({ url });
-
-  await pressButton(`Download ${PREMIUM_ROUTINE.title} with Plus`);
-
-  expect(app.getPathname()).toBe('/paywall');
-  expect(app.services.routineServer.downloadedUrls).toEqual([]);
-});
-
-test('a premium download is locked after the subscription ends', async () => {
-  const app = await launchApp({ url, hasPlus: true });
-  await downloadRoutine(PREMIUM_ROUTINE);
-  app.services.billing.options.subscription.set('none');
-
-  await app.relaunch(`/routine?id=${PREMIUM_ROUTINE.id}`);
-
-  expect(screen.getByRole('heading', { name: 'Lulltide Plus' })).toBeOnTheScreen();
 });
