@@ -1,9 +1,11 @@
+import { markDaysChanged } from '@/data/backup/changed-days';
 import type { CareEntry } from '@/data/care/care-entry';
 import { careEntryTable } from '@/data/care/care-repository';
 import { symptomEntryTable } from '@/data/check-ins/check-in-repository';
 import type { SymptomEntry } from '@/data/check-ins/symptom-entry';
 import type { Sql } from '@/data/database/database';
 import { upsertRecords } from '@/data/database/table';
+import { getDay } from '@/data/dates/local-time';
 import type { Flare } from '@/data/flares/flare';
 import { flareTable } from '@/data/flares/flare-repository';
 import type { Garment } from '@/data/garments/garment';
@@ -22,12 +24,18 @@ export interface Records {
   wearTimers?: WearTimer[];
 }
 
-/** Writes `records` without the editors' rules. The database's constraints still apply. */
+/** Writes `records` as saved by the user, but without the editors' rules. The database's constraints still apply. */
 export async function insertRecords(sql: Sql, records: Records): Promise<void> {
-  await upsertRecords(sql, symptomEntryTable, records.symptomEntries ?? []);
-  await upsertRecords(sql, flareTable, records.flares ?? []);
-  await upsertRecords(sql, careEntryTable, records.careEntries ?? []);
+  const { symptomEntries = [], flares = [], careEntries = [] } = records;
+  await upsertRecords(sql, symptomEntryTable, symptomEntries);
+  await upsertRecords(sql, flareTable, flares);
+  await upsertRecords(sql, careEntryTable, careEntries);
   await upsertRecords(sql, garmentTable, records.garments ?? []);
   await upsertRecords(sql, reminderTable, records.reminders ?? []);
   await upsertRecords(sql, wearTimerTable, records.wearTimers ?? []);
+  await markDaysChanged(sql, [
+    ...symptomEntries.map((entry) => entry.date),
+    ...flares.map((flare) => flare.startDate),
+    ...careEntries.map((entry) => getDay(entry.date)),
+  ]);
 }

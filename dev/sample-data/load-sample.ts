@@ -1,4 +1,5 @@
 import type { Services } from '@/api/services';
+import { recordExport } from '@/data/backup/last-export';
 import { openDatabase } from '@/data/database/open-database';
 import { readClock } from '@/data/dates/local-time';
 import { updateSettings, type SettingsChanges } from '@/data/settings/settings-repository';
@@ -20,10 +21,15 @@ export interface SampleRequest {
   /** Added to the sample. */
   records?: Records;
   settings?: SettingsChanges;
+  /** A sample with entries counts as exported, unless this is false. */
+  isExported?: boolean;
 }
 
 /** Replaces everything in the database. The app must be relaunched afterwards. */
-export async function loadSample(services: Services, { sample, records = {}, settings }: SampleRequest): Promise<void> {
+export async function loadSample(
+  services: Services,
+  { sample, records = {}, settings, isExported = true }: SampleRequest,
+): Promise<void> {
   const connection = await services.databaseStorage.openConnection();
   const tables = await connection.getAllAsync<{ name: string }>(
     "SELECT name FROM sqlite_schema WHERE type = 'table'",
@@ -39,11 +45,11 @@ export async function loadSample(services: Services, { sample, records = {}, set
   await database.write(async (sql) => {
     if (dayCount > 0) await insertRecords(sql, generateSampleRecords(today, dayCount));
     await insertRecords(sql, records);
+    if (dayCount > 0 && isExported) await recordExport(sql, instant);
     await updateSettings(sql, {
       disclaimerAcceptedAt: instant,
       onboardingCompletedAt: instant,
       status: 'diagnosed',
-      lastExportedAt: dayCount > 0 ? instant : null,
       ...settings,
     });
   });

@@ -3,7 +3,7 @@ import { captureScreen } from '../support/capture-screen';
 import { launchApp, pressButton, setOptions, test } from '../support/fixtures';
 
 test('export', async ({ page }) => {
-  await launchApp(page, { sample: 'four-months', settings: { lastExportedAt: null } });
+  await launchApp(page, { sample: 'four-months', isExported: false });
   await page.getByText('Keep a copy of your entries').waitFor();
   await captureScreen(page, 'export-1-suggestion');
   await pressButton(page, 'Export a copy');

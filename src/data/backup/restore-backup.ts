@@ -4,6 +4,7 @@ import { upsertRecords } from '../database/table';
 import { updateSettings } from '../settings/settings-repository';
 import type { Backup, BackupRecords } from './backup';
 import { BACKUP_TABLES } from './backup-tables';
+import { recordExport } from './last-export';
 import { planRestore, type RestorePlan } from './plan-restore';
 import { loadStoredState } from './stored-state';
 
@@ -19,7 +20,7 @@ export async function previewRestore(sql: Sql, backup: Backup, timeZone: string)
 export async function restoreBackup(sql: Sql, backup: Backup, timeZone: string): Promise<RestorePlan> {
   const plan = await previewRestore(sql, backup, timeZone);
   for (const kind of RECORD_KINDS) await insertRecordsOfKind(sql, plan.additions, kind);
-  // Every entry on the phone is now one that the file holds, so the file counts as the last export.
-  if (!plan.hasStoredEntries) await updateSettings(sql, { ...plan.preferences, lastExportedAt: backup.exportedAt });
+  await updateSettings(sql, plan.preferences);
+  if (!plan.hasStoredEntries) await recordExport(sql, backup.exportedAt);
   return plan;
 }

@@ -68,7 +68,7 @@ test('every table is in the backup, or is known to hold nothing that the user ma
 
   const backupTableNames = Object.values(BACKUP_TABLES).map((table) => table.name);
   expect(new Set(tables.map((table) => table.name))).toEqual(
-    new Set([...backupTableNames, 'settings', 'routine_catalog', 'routine_downloads']),
+    new Set([...backupTableNames, 'settings', 'changed_days', 'routine_catalog', 'routine_downloads']),
   );
 });
 

@@ -1,4 +1,5 @@
 import { MAX_DAILY_COMPRESSION_HOURS } from '@/constants/limits';
+import { markDaysChanged } from '../backup/changed-days';
 import type { Sql } from '../database/database';
 import { deleteRecord, selectFirstRecord, selectRecords, upsertRecords, type Table } from '../database/table';
 import type { Day, DayRange } from '../dates/days';
@@ -56,6 +57,7 @@ export async function saveCareEntry(sql: Sql, input: CareEntry, now: Now): Promi
   await checkFutureDay(sql, entry, now.today);
   await checkDailyCompressionCap(sql, entry);
   await upsertRecords(sql, careEntryTable, [entry]);
+  await markDaysChanged(sql, [getDay(entry.date)]);
   return entry;
 }
 

@@ -1,3 +1,4 @@
+import { markDaysChanged } from '../backup/changed-days';
 import type { Sql } from '../database/database';
 import { deleteRecord, selectFirstRecord, selectRecords, upsertRecords, type Table } from '../database/table';
 import { addDays, type Day, type DayRange } from '../dates/days';
@@ -42,6 +43,7 @@ export async function saveCheckIn(
     updatedAt: now.instant,
   });
   await upsertRecords(sql, symptomEntryTable, [entry]);
+  await markDaysChanged(sql, [day]);
   return entry;
 }
 

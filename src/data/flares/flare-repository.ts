@@ -1,3 +1,4 @@
+import { markDaysChanged } from '../backup/changed-days';
 import type { Sql } from '../database/database';
 import { deleteRecord, selectFirstRecord, selectRecords, upsertRecords, type Table } from '../database/table';
 import type { Day, DayRange } from '../dates/days';
@@ -55,6 +56,7 @@ export async function saveFlare(sql: Sql, input: FlareInput, now: Now): Promise<
   }
 
   await upsertRecords(sql, flareTable, [flare]);
+  await markDaysChanged(sql, [flare.startDate]);
   return flare;
 }
 

@@ -1,7 +1,6 @@
 import type { HoursFormat, LipedemaStatus } from '@/constants/vocabulary';
 import type { Sql } from '../database/database';
 import { selectFirstRecord, upsertRecords, type Table } from '../database/table';
-import type { Day } from '../dates/days';
 
 export interface Settings {
   id: 1;
@@ -14,7 +13,6 @@ export interface Settings {
   appLock: boolean;
   lastPlayedRoutineId: string | null;
   lastExportedAt: string | null;
-  exportSuggestionDismissedOn: Day | null;
 }
 
 export type SettingsChanges = Partial<Omit<Settings, 'id'>>;
@@ -31,7 +29,6 @@ const settingsTable: Table<Settings> = {
     'appLock',
     'lastPlayedRoutineId',
     'lastExportedAt',
-    'exportSuggestionDismissedOn',
   ],
   booleanColumns: ['spokenCues', 'appLock'],
 };

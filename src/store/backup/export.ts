@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { getBackupFileName } from '@/data/backup/backup';
+import { clearChangedDays, needsExportSuggestion } from '@/data/backup/changed-days';
 import { createBackup } from '@/data/backup/create-backup';
-import { describeLastExport, needsExportSuggestion } from '@/data/backup/export-status';
+import { describeLastExport, recordExport } from '@/data/backup/last-export';
 import { readClock } from '@/data/dates/local-time';
 import { useAction, type Action } from '../actions';
 import { useDatabase } from '../database';
 import { useNow, useToday } from '../now';
 import { useDatabaseQuery } from '../queries';
 import { useServices } from '../services';
-import { useSettings, useUpdateSettings } from '../settings';
+import { useSettings } from '../settings';
 import { useRunWithSystemUi } from '../system-ui';
 import { useShowToast } from '../toast';
 
@@ -26,7 +27,6 @@ export function useExportFlow(onConfirmed: () => void): ExportFlow {
   const { clock, fileStorage, shareSheet, haptics } = useServices();
   const database = useDatabase();
   const runWithSystemUi = useRunWithSystemUi();
-  const updateSettings = useUpdateSettings();
   const showToast = useShowToast();
   const [sharedFile, setSharedFile] = useState<{ name: string; exportedAt: string } | null>(null);
 
@@ -41,7 +41,7 @@ export function useExportFlow(onConfirmed: () => void): ExportFlow {
 
   const confirmation = useAction(async () => {
     if (!sharedFile) return;
-    await updateSettings({ lastExportedAt: sharedFile.exportedAt });
+    await database.write((sql) => recordExport(sql, sharedFile.exportedAt));
     haptics.playSuccess();
     onConfirmed();
     showToast({ message: 'Export complete' });
@@ -55,11 +55,10 @@ export function useLastExportDescription(): string {
 }
 
 export function useExportSuggestion(): { isShown: boolean; dismissal: Action<[]> } {
-  const { clock } = useServices();
+  const database = useDatabase();
   const today = useToday();
-  const updateSettings = useUpdateSettings();
   const { data: isShown = false } = useDatabaseQuery(['exportSuggestion', today], (sql) =>
-    needsExportSuggestion(sql, { today, timeZone: clock.getTimeZone() }),
+    needsExportSuggestion(sql, today),
   );
-  return { isShown, dismissal: useAction(() => updateSettings({ exportSuggestionDismissedOn: today })) };
+  return { isShown, dismissal: useAction(() => database.write(clearChangedDays)) };
 }

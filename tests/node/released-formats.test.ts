@@ -1,0 +1,57 @@
+/** The `version-1` fixtures were written by release 1.0.0, and must never be regenerated. */
+import { readFileSync } from 'node:fs';
+import { createFakePickedFile } from '@dev/stand-ins/fake-file-storage';
+import { openSqlJsConnection } from '@dev/stand-ins/sql-js-connection';
+import { readAllData } from '@dev/testing/backups';
+import { NOW, openTestDatabase, TODAY } from '@dev/testing/records';
+import { needsExportSuggestion } from '@/data/backup/changed-days';
+import { readBackup } from '@/data/backup/read-backup';
+import { restoreBackup } from '@/data/backup/restore-backup';
+import { openDatabase } from '@/data/database/open-database';
+import { getSettings } from '@/data/settings/settings-repository';
+
+/** The export of the database, which has 45 days of entries. */
+const BACKUP_JSON = readFileSync('tests/fixtures/version-1.backup.json', 'utf8');
+
+/** Runs `statement` on the version 1 database, then migrates it. */
+async function openVersion1Database(statement = '') {
+  const connection = await openSqlJsConnection(readFileSync('tests/fixtures/version-1.db'));
+  await connection.execAsync(statement);
+  return openDatabase(connection);
+}
+
+test('a version 1 database opens with all of its records', async () => {
+  expect(await readAllData(await openVersion1Database())).toEqual(JSON.parse(BACKUP_JSON));
+});
+
+test('a version 1 database keeps its settings', async () => {
+  const database = await openVersion1Database();
+
+  expect(await database.read(getSettings)).toMatchObject({
+    disclaimerAcceptedAt: '2026-11-29T08:00:00.000Z',
+    onboardingCompletedAt: '2026-11-29T08:01:00.000Z',
+    appLock: true,
+    lastPlayedRoutineId: 'hl-01',
+    lastExportedAt: '2026-12-01T20:00:00.000Z',
+  });
+});
+
+test.each([
+  ['never exported', 'lastExportedAt = NULL, exportSuggestionDismissedOn = NULL', true],
+  ['exported 42 days ago', 'exportSuggestionDismissedOn = NULL', true],
+  ['exported 10 days ago', "lastExportedAt = '2027-01-02T20:00:00.000Z', exportSuggestionDismissedOn = NULL", false],
+  ['dismissed 10 days ago', "exportSuggestionDismissedOn = '2027-01-02'", false],
+])('for a version 1 database that was %s (%s), the export suggestion is %s', async (_name, assignments, expected) => {
+  const database = await openVersion1Database(`UPDATE settings SET ${assignments}`);
+
+  expect(await database.read((sql) => needsExportSuggestion(sql, TODAY))).toBe(expected);
+});
+
+test('a version 1 backup restores with all of its records', async () => {
+  const database = await openTestDatabase();
+  const backup = await readBackup(createFakePickedFile(BACKUP_JSON));
+
+  await database.write((sql) => restoreBackup(sql, backup, NOW.timeZone));
+
+  expect(await readAllData(database)).toEqual(JSON.parse(BACKUP_JSON));
+});
