@@ -1,18 +1,22 @@
 import type { Services } from '@/api/services';
 import type { Database, SqlTask } from '@/data/database/database';
-import { NewerDatabaseError, openDatabase } from '@/data/database/open-database';
+import { NewerDatabaseError } from '@/data/database/errors';
+import { openDatabase } from '@/data/database/open-database';
 import { defineStore } from './define-store';
 import { runIndependentSteps } from './independent-steps';
 
+/** A `corrupt` database opens, but has pages that cannot be read. */
+export type FailureReason = 'newerVersion' | 'unreadable' | 'corrupt';
+
 type DatabaseConnection =
-  | { status: 'opening' }
-  | { status: 'open'; database: Database }
-  | { status: 'failed'; reason: 'newerVersion' | 'unreadable' };
+  { status: 'opening' } | { status: 'open'; database: Database } | { status: 'failed'; reason: FailureReason };
 
 interface DatabaseState {
   connection: DatabaseConnection;
   replacementCount: number;
   connectDatabase: () => Promise<void>;
+  /** Shows the recovery screen for a corrupt database. `connectDatabase` returns to the app. */
+  openRecovery: () => void;
   /** Archives the database file and continues with a new one, which `populate` fills in one transaction. */
   replaceDatabase: (populate: SqlTask<unknown>) => Promise<void>;
 }
@@ -45,6 +49,7 @@ export const useDatabaseStore = defineStore<DatabaseState>((services) => (set, g
       set({ connection: { status: 'failed', reason } });
     }
   },
+  openRecovery: () => set({ connection: { status: 'failed', reason: 'corrupt' } }),
   async replaceDatabase(populate) {
     await services.databaseStorage.replaceDatabase(async (sql) => {
       await (await openDatabase(sql)).write(populate);

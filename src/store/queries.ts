@@ -56,4 +56,6 @@ export function useQueryInvalidation(): void {
       }),
     [database, queryClient],
   );
+  // The recovery screen can replace the database while the caller is unmounted.
+  useEffect(() => () => queryClient.removeQueries({ queryKey: [DATABASE_QUERY_SCOPE] }), [queryClient]);
 }

@@ -27,7 +27,7 @@ export function HistoryList({
 }: HistoryListProps): ReactNode {
   const {
     data: days,
-    isError,
+    error,
     isPlaceholderData,
     hasNextPage,
     isFetching,
@@ -38,7 +38,7 @@ export function HistoryList({
   const hasBeenFocused = useDeferredValue(useHasBeenFocused());
 
   function renderStatus(): ReactNode {
-    if (isError) return <LoadErrorState onRetry={() => void refetch()} />;
+    if (error) return <LoadErrorState error={error} onRetry={() => void refetch()} />;
     if (!days || (isPlaceholderData && days.length === 0)) return <LoadingState />;
     return days.length === 0 && emptyState;
   }

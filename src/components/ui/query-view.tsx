@@ -1,6 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { isCorruptionError } from '@/data/database/errors';
+import { useDatabaseStore } from '@/store/database';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { useColors } from './theme';
@@ -22,7 +24,15 @@ export function LoadingState(): ReactNode {
   );
 }
 
-export function LoadErrorState({ onRetry }: { onRetry: () => void }): ReactNode {
+export function LoadErrorState({ error, onRetry }: { error?: unknown; onRetry: () => void }): ReactNode {
+  const openRecovery = useDatabaseStore((state) => state.openRecovery);
+  if (isCorruptionError(error)) {
+    return (
+      <EmptyState title="This didn’t load" message="Some of Lulltide’s storage on this phone is damaged.">
+        <Button label="See your options" onPress={openRecovery} />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState title="This didn’t load" message="Nothing you’ve saved has been changed.">
       <Button label="Try again" onPress={onRetry} />
@@ -41,7 +51,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
   // After a failed reload the earlier data stays mounted, because it can hold typed text.
   return (
     <>
-      {query.isError && <LoadErrorState onRetry={() => void query.refetch()} />}
+      {query.isError && <LoadErrorState error={query.error} onRetry={() => void query.refetch()} />}
       {query.data !== undefined && children(query.data)}
     </>
   );

@@ -3,8 +3,9 @@ import { openSqlJsConnection } from '@dev/stand-ins/sql-js-connection';
 import { buildCheckIn, TODAY } from '@dev/testing/records';
 import { getRangeEndingOn, listDays } from '../dates/days';
 import type { Sql } from './database';
+import { NewerDatabaseError } from './errors';
 import { MIGRATIONS } from './migrations';
-import { NewerDatabaseError, openDatabase } from './open-database';
+import { openDatabase } from './open-database';
 
 const FAILING_MIGRATION = `DELETE FROM symptom_entries WHERE date < '2026-07-01'; SELECT * FROM missing_table;`;
 

@@ -1,13 +1,6 @@
 import { createDatabase, type Database, type Sql } from './database';
+import { NewerDatabaseError } from './errors';
 import { MIGRATIONS } from './migrations';
-
-export class NewerDatabaseError extends Error {
-  override name = 'NewerDatabaseError';
-
-  constructor(version: number, supportedVersion: number) {
-    super(`Database user_version ${version} is newer than the supported version ${supportedVersion}`);
-  }
-}
 
 /** Applies each pending migration in its own transaction. A failure leaves the stored data as it was. */
 export async function openDatabase(sql: Sql, migrations: readonly string[] = MIGRATIONS): Promise<Database> {
