@@ -21,4 +21,4 @@ export const MAX_GARMENT_REPLACEMENT_MONTHS = 36;
 export const MAX_REPORT_DAY_COUNT = 365;
 
 /** A second press within this interval belongs to the first. */
-export const DOUBLE_PRESS_INTERVAL_MS = 500;
+export const DOUBLE_PRESS_INTERVAL_MS = 400;

@@ -92,5 +92,7 @@ export const SIZES = { touchTarget: 44, button: 52, icon: 22, iconSmall: 18 };
 
 export const ICON_STROKE_WIDTH = 1.8;
 
+export const MAX_FONT_SCALE = 2;
+
 /** The largest font scale for text in a fixed grid, such as the calendar and the tab bar. */
 export const GRID_MAX_FONT_SCALE = 1.3;

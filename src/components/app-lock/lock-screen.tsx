@@ -1,19 +1,19 @@
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { useUnlockPrompt } from '@/store/app-lock/lock-actions';
 import { useAppLockStore } from '@/store/app-lock/lock-store';
-import { SunriseArtwork } from '../onboarding/sunrise-artwork';
 import { useHideSplashScreen } from '../shell/use-hide-splash-screen';
 import { Button } from '../ui/button';
+import { SunriseScrollView } from '../ui/sunrise-scroll-view';
 import { Text } from '../ui/text';
 import { createThemedStyles } from '../ui/theme';
 import { useAnnouncement } from '../ui/use-announcement';
 import { useBackHandler } from '../ui/use-back-handler';
 
-const ARTWORK_HEIGHT_RATIO = 0.42;
+const ARTWORK_HEIGHT_RATIO = 0.38;
 const RETRY_MESSAGE = 'Try again when you’re ready. Your phone’s passcode works too.';
 
 export function LockScreen(): ReactNode {
@@ -35,8 +35,7 @@ export function LockScreen(): ReactNode {
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.screen]}>
-      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
-        <SunriseArtwork height={height * ARTWORK_HEIGHT_RATIO} />
+      <SunriseScrollView artworkHeight={height * ARTWORK_HEIGHT_RATIO}>
         <View style={styles.texts}>
           <Text variant="title" role="heading" isCentered>
             Lulltide is locked
@@ -45,7 +44,7 @@ export function LockScreen(): ReactNode {
             {hasPromptFailed ? RETRY_MESSAGE : 'Unlock it the way you unlock your phone.'}
           </Text>
         </View>
-      </ScrollView>
+      </SunriseScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.xl }]}>
         <Button label="Unlock" icon={LockKeyholeOpen} isPending={unlocking.isPending} onPress={unlocking.run} />
       </View>
@@ -55,7 +54,6 @@ export function LockScreen(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { backgroundColor: colors.background },
-  scrollContent: { flexGrow: 1 },
   texts: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, padding: SPACING.xl },
   footer: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
 }));

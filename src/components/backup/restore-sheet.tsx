@@ -22,7 +22,7 @@ const MODE_EXPLANATIONS: Record<RestoreMode, ComponentProps<typeof ListRow>> = {
   replace: {
     icon: Archive,
     title: 'Lulltide starts again from the backup',
-    subtitle: 'The entries that won’t open are set aside on this phone. They aren’t deleted, but you won’t see them.',
+    subtitle: 'All entries now on this phone are set aside. They aren’t deleted, but you won’t see them.',
   },
 };
 
@@ -52,7 +52,7 @@ export function RestoreSheet({ mode, onClose }: { mode: RestoreMode; onClose: ()
   if (step.name === 'refused') {
     const { title, message } = describeBackupProblem(step.problem, formatter);
     return (
-      <Sheet key={step.problem.reason} title={title} onDismiss={onClose}>
+      <Sheet key={step.problem.reason} title={title} announcement={`${title}. ${message}`} onDismiss={onClose}>
         <Text role="alert">{message}</Text>
         <Text color="textSecondary">Nothing on this phone has changed.</Text>
         <Button label="Choose another file" {...choiceProps} />

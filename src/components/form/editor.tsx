@@ -4,6 +4,7 @@ import { FormProvider, useForm, useFormState, type FieldValues } from 'react-hoo
 import { Header } from '../ui/header';
 import { Screen } from '../ui/screen';
 import { useCloseScreen } from '../ui/use-close-screen';
+import { useDisabledBackGesture } from '../ui/use-disabled-back-gesture';
 import { DeleteButton, type Deletion } from './delete-button';
 import { SaveButton } from './save-button';
 import { useDiscardGuard } from './use-discard-guard';
@@ -37,7 +38,10 @@ function DraftProvider({ initialDraft, children }: { initialDraft: FieldValues; 
 function ExitGuard({ outcome, onSaved }: { outcome: Outcome | null; onSaved?: () => void }): ReactNode {
   const closeScreen = useCloseScreen();
   const isFocused = useIsFocused();
-  useDiscardGuard(useFormState().isDirty && outcome === null);
+  const hasUnsavedInput = useFormState().isDirty && outcome === null;
+  useDiscardGuard(hasUnsavedInput);
+  // iOS would finish a downward swipe and bring the editor back before the guard could ask.
+  useDisabledBackGesture(hasUnsavedInput);
 
   // Navigating from an effect lets the discard guard see the outcome first.
   const leaveScreen = useEffectEvent(() => (outcome === 'saved' && onSaved ? onSaved() : closeScreen()));

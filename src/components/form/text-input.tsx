@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps } from 'react-native';
-import { TEXT_STYLES, type TextVariant } from '@/constants/theme';
+import { Platform, TextInput as NativeTextInput, type TextInputProps } from 'react-native';
+import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/constants/theme';
 import { useColors } from '../ui/theme';
 
 /** An input in the app's type and colors, without a label or a frame. Most screens use `TextField`. */
@@ -16,7 +16,9 @@ export function TextInput({
     <NativeTextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // TalkBack omits the label of an input that has a value or a placeholder, but speaks its hint.
+      accessibilityHint={Platform.OS === 'android' ? props['aria-label'] : undefined}
       style={[{ fontFamily, fontSize, color: colors.text }, style]}
       {...props}
     />

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '@/constants/theme';
+import { DoublePressOverlay } from '../ui/double-press-overlay';
+import { SunriseScrollView } from '../ui/sunrise-scroll-view';
 import { Text } from '../ui/text';
 import { createThemedStyles } from '../ui/theme';
-import { SunriseArtwork } from './sunrise-artwork';
+import { useAnnouncement } from '../ui/use-announcement';
 
 const STEP_NUMBERS = [1, 2, 3];
-const ARTWORK_HEIGHT_RATIO = 0.3;
+const ARTWORK_HEIGHT_RATIO = 0.28;
 
 interface OnboardingStepProps {
   stepNumber: number;
@@ -21,10 +23,10 @@ export function OnboardingStep({ stepNumber, title, introduction, buttons, child
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  useAnnouncement(title);
   return (
     // The buttons scroll with the text, so the disclaimer cannot be accepted before it has been on screen.
-    <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.scrollContent}>
-      <SunriseArtwork height={Math.min(300, height * ARTWORK_HEIGHT_RATIO + insets.top)} />
+    <SunriseScrollView artworkHeight={height * ARTWORK_HEIGHT_RATIO}>
       <View style={styles.content}>
         <Text variant="title" role="heading">
           {title}
@@ -40,13 +42,12 @@ export function OnboardingStep({ stepNumber, title, introduction, buttons, child
         </View>
         {buttons}
       </View>
-    </ScrollView>
+      <DoublePressOverlay />
+    </SunriseScrollView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { backgroundColor: colors.background },
-  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.xl },
   footer: { gap: SPACING.xs, paddingHorizontal: SPACING.xl },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginBottom: SPACING.sm },

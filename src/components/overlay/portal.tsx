@@ -1,6 +1,7 @@
 import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { defineStore } from '@/store/define-store';
+import { DoublePressOverlay } from '../ui/double-press-overlay';
 
 interface PortalProps {
   /** Asks the owner to unmount the portal. */
@@ -54,6 +55,8 @@ export function PortalHost({ children }: { children: ReactNode }): ReactNode {
           {portal.children}
         </View>
       ))}
+      {/* The key mounts it again whenever a portal opens or closes. */}
+      <DoublePressOverlay key={`overlay-${portals.map(([id]) => id).join()}`} />
     </>
   );
 }

@@ -16,17 +16,19 @@ import { ENTER_DURATION_MS, useSheetMotion } from './use-sheet-motion';
 
 interface SheetProps {
   title: string;
+  /** What a screen reader speaks when the sheet opens. The default is `title`. */
+  announcement?: string;
   /** Called by the close button, the backdrop, a downward swipe and Android's back button. */
   onDismiss: () => void;
   children: ReactNode;
 }
 
-function SheetLayer({ title, onDismiss, children }: SheetProps): ReactNode {
+function SheetLayer({ title, announcement = title, onDismiss, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gesture, motionStyle } = useSheetMotion(onDismiss);
   useBackHandler(onDismiss);
-  useAnnouncement(title);
+  useAnnouncement(announcement);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -36,16 +38,16 @@ function SheetLayer({ title, onDismiss, children }: SheetProps): ReactNode {
       aria-modal
       aria-label={title}
       onAccessibilityEscape={onDismiss}
-      style={styles.layer}
+      style={styles.fill}
     >
       <Animated.View entering={FadeIn.duration(ENTER_DURATION_MS)} style={[StyleSheet.absoluteFill, styles.scrim]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.layer} />
+        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.fill} />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={[styles.anchor, { paddingTop: insets.top + SPACING.xl }]}>
         <Animated.View style={[styles.sheet, motionStyle]}>
           <GestureDetector gesture={gesture}>
             <View collapsable={false} style={styles.header}>
-              <Text variant="heading" role="heading" style={styles.layer}>
+              <Text variant="heading" role="heading" style={styles.fill}>
                 {title}
               </Text>
               <IconButton icon={X} label="Close" onPress={onDismiss} />
@@ -73,7 +75,7 @@ export function Sheet(props: SheetProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  layer: { flex: 1 },
+  fill: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
   anchor: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Square from 'lucide-react-native/icons/square';
@@ -19,7 +19,7 @@ import { IconButton } from '../ui/icon-button';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
 import { useAnnouncement } from '../ui/use-announcement';
-import { useDoublePressGuard } from '../ui/use-double-press-guard';
+import { useDisabledBackGesture } from '../ui/use-disabled-back-gesture';
 import { PlayerControls } from './player-controls';
 import { RoutineVideo } from './routine-video';
 import { StepGuide } from './step-guide';
@@ -44,11 +44,6 @@ function MuteButton(): ReactNode {
   );
 }
 
-/** It appears where the start button was. */
-function StopButton({ onPress }: { onPress: () => void }): ReactNode {
-  return <Button label="Stop" icon={Square} variant="tinted" onPress={useDoublePressGuard(onPress)} />;
-}
-
 function FailureNotice({ media }: { media: RoutineMedia }): ReactNode {
   const isStream = media.videoUri === media.routine.videoUrl;
   const advice = isStream
@@ -60,15 +55,6 @@ function FailureNotice({ media }: { media: RoutineMedia }): ReactNode {
       <Notice icon={CircleAlert} title={FAILURE_TITLE} message={advice} />
     </View>
   );
-}
-
-/** Swiping back would leave the player without the offer to log the routine. */
-function useDisableBackGesture(): void {
-  const navigation = useNavigation();
-  useEffect(() => {
-    navigation.setOptions({ gestureEnabled: false });
-    return () => navigation.setOptions({ gestureEnabled: true });
-  }, [navigation]);
 }
 
 interface RoutinePlayerProps {
@@ -88,7 +74,7 @@ export function RoutinePlayer({ media, onEnd }: RoutinePlayerProps): ReactNode {
   useSpokenCue(status === 'ready' && !isPaused ? getSpokenCue(point) : null);
   // Android's back button, a link or a notification stops the routine, so that its minutes can be logged.
   usePreventRemove(true, stopRoutine);
-  useDisableBackGesture();
+  useDisabledBackGesture(true);
   useEffect(() => {
     if (status === 'ended') finishRoutine();
   }, [status]);
@@ -116,7 +102,7 @@ export function RoutinePlayer({ media, onEnd }: RoutinePlayerProps): ReactNode {
           ) : (
             <PlayerControls playback={playback} isLastStep={point.stepIndex === routine.steps.length - 1} />
           )}
-          <StopButton onPress={stopRoutine} />
+          <Button label="Stop" icon={Square} variant="tinted" onPress={stopRoutine} />
         </>
       }
     >

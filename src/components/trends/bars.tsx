@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { RADII, SPACING, type ColorName, type Tone } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADII, SPACING, type ColorName, type Tone } from '@/constants/theme';
 import { Text } from '../ui/text';
 import { useColors } from '../ui/theme';
 
 const BAR_HEIGHT = 10;
 const COUNT_WIDTH = 22;
-/** Body text does not grow beyond this. */
-const MAX_FONT_SCALE = 2;
 
 export function useFontScale(): number {
   return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);

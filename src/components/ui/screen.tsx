@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
+import { DoublePressOverlay } from './double-press-overlay';
 import { ScrollToErrorContext, useScrollToError } from './scroll-to-error';
 import { createThemedStyles } from './theme';
 
@@ -58,6 +59,7 @@ export function Screen({ header, footer, isScrollable = true, isTab, children }:
           </View>
         </KeyboardStickyView>
       )}
+      {!isTab && <DoublePressOverlay />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { TEXT_STYLES, type ColorName, type TextVariant } from '@/constants/theme';
+import { MAX_FONT_SCALE, TEXT_STYLES, type ColorName, type TextVariant } from '@/constants/theme';
 import { useColors } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -23,7 +23,7 @@ export function Text({ variant = 'body', color, isCentered, style, ...props }: T
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'text';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color ?? defaultColor] },

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { DOUBLE_PRESS_INTERVAL_MS } from '@/constants/limits';
 
-/** For a control that appears where another was just pressed: ignores the second press of a double press. */
+/** For a control that replaces another within one screen or sheet: ignores the second press of a double press. */
 export function useDoublePressGuard<Arguments extends unknown[]>(
   onPress: (...args: Arguments) => void,
 ): (...args: Arguments) => void {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { ARTWORK_COLORS } from '@/constants/theme';
-import { useColors } from '../ui/theme';
+import { useColors } from './theme';
 
 /** Fills its width. When `height` is small, the sky is cropped and the waves stay. */
 export function SunriseArtwork({ height }: { height: number }): ReactNode {
