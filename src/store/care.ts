@@ -52,7 +52,7 @@ export function useCareEditor(params: CareParams): CareEditor {
       write(async (sql, now) => {
         const storedEntry = await getCareEntry(sql, editedDraft.id);
         const draft = storedEntry ? mergeDraft(initialDraft, editedDraft, toCareDraft(storedEntry)) : editedDraft;
-        return saveCareEntry(sql, toCareEntry(draft), now);
+        return saveCareEntry(sql, toCareEntry(draft, storedEntry), now);
       }),
     remove: (id) => write((sql) => deleteCareEntry(sql, id)),
   };

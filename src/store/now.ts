@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { MINUTE_MS } from '@/constants/units';
 import type { Day } from '@/data/dates/days';
-import { readClock, type LocalDateTime, type Now } from '@/data/dates/local-time';
+import { getStartOfHour, readClock, type LocalDateTime, type Now } from '@/data/dates/local-time';
 import { useOnForeground } from './app-lifecycle';
 import { defineStore } from './define-store';
 
@@ -26,7 +26,7 @@ export function useToday(): Day {
 
 /** The start of the current hour, for a query that depends on the time of day. */
 export function useCurrentHour(): LocalDateTime {
-  return useNowStore((state) => `${state.now.localDateTime.slice(0, -2)}00`);
+  return useNowStore((state) => getStartOfHour(state.now.localDateTime));
 }
 
 /** Reads the clock at the start of each minute, which includes midnight, and on return to the foreground. */

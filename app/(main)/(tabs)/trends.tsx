@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { TabTitle } from '@/components/ui/header';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { useTrendDayCount, useTrends } from '@/store/trends/trends';
+import { useTrendDayCount, useTrends } from '@/store/trends';
 
 export default function TrendsScreen(): ReactNode {
   const [dayCount, setDayCount] = useTrendDayCount();

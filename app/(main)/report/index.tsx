@@ -5,24 +5,24 @@ import { PlusGate } from '@/components/subscription/plus-gate';
 import { Header } from '@/components/ui/header';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { useReportDefaults } from '@/store/report/report';
+import { useReportDefaults } from '@/store/report';
 
 export default function ReportScreen(): ReactNode {
   const { preset } = useLocalSearchParams<{ preset?: string }>();
-  const historyQuery = useReportDefaults();
+  const defaultsQuery = useReportDefaults();
   const header = <Header title="Report" />;
   return (
     <PlusGate>
-      {historyQuery.data ? (
+      {defaultsQuery.data ? (
         <ReportForm
           key={preset}
           header={header}
-          history={historyQuery.data}
+          defaults={defaultsQuery.data}
           isSinceLastVisit={preset === 'since-last-visit'}
         />
       ) : (
         <Screen header={header}>
-          <QueryView query={historyQuery}>{() => null}</QueryView>
+          <QueryView query={defaultsQuery}>{() => null}</QueryView>
         </Screen>
       )}
     </PlusGate>

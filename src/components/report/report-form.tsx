@@ -13,7 +13,7 @@ import {
   type ReportDefaults,
 } from '@/data/report/report-options';
 import { useToday } from '@/store/now';
-import { useSaveReportOptions, useSectionCounts } from '@/store/report/report';
+import { useSaveReportOptions, useSectionCounts } from '@/store/report';
 import { DateRow } from '../form/date-time-rows';
 import { FieldError } from '../form/field-error';
 import { toggleItem } from '../form/toggle-item';
@@ -28,19 +28,19 @@ import { createPresets, RangePresets } from './range-presets';
 
 interface ReportFormProps {
   header: ReactNode;
-  history: ReportDefaults;
+  defaults: ReportDefaults;
   isSinceLastVisit: boolean;
 }
 
-export function ReportForm({ header, history, isSinceLastVisit }: ReportFormProps): ReactNode {
+export function ReportForm({ header, defaults, isSinceLastVisit }: ReportFormProps): ReactNode {
   const today = useToday();
-  const [options, setOptions] = useState(() => getInitialOptions(history, today, isSinceLastVisit));
+  const [options, setOptions] = useState(() => getInitialOptions(defaults, today, isSinceLastVisit));
   const range = { start: options.start, end: options.end };
   const errors = findOptionErrors(options, today);
   const { data: counts } = useSectionCounts(errors.start || errors.end ? null : range);
   const saving = useSaveReportOptions(() => router.navigate('/report/preview'));
 
-  const { lastVisitDay } = history;
+  const { lastVisitDay } = defaults;
   const visitRange = getRangeSinceVisit(lastVisitDay, today);
   const presets = createPresets(REPORT_PRESETS, today);
   if (lastVisitDay) presets.push({ label: 'Since last visit', range: visitRange });

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { useExportReport, useReportDocument } from '@/store/report/report';
+import { useExportReport, useReportDocument } from '@/store/report';
 import { useServices } from '@/store/services';
 import { Button } from '../ui/button';
 import { Header } from '../ui/header';

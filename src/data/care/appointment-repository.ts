@@ -1,7 +1,7 @@
 import type { Sql } from '../database/database';
 import { selectFirstRecord, selectRecords } from '../database/table';
 import type { Day } from '../dates/days';
-import { getDay, type LocalDateTime, type Now } from '../dates/local-time';
+import { getDay, getStartOfHour, type LocalDateTime, type Now } from '../dates/local-time';
 import type { CareEntry } from './care-entry';
 import { careEntryTable, saveCareEntry } from './care-repository';
 
@@ -29,7 +29,8 @@ export function getLastAppointment(sql: Sql, today: Day): Promise<CareEntry | nu
 
 /** Appends `question` to the next appointment, once. Returns that appointment, or `null` if there is none. */
 export async function addQuestionToNextAppointment(sql: Sql, question: string, now: Now): Promise<CareEntry | null> {
-  const appointment = await getNextAppointment(sql, now.localDateTime);
+  // Screens load the next appointment once an hour, and the question belongs to the one that they show.
+  const appointment = await getNextAppointment(sql, getStartOfHour(now.localDateTime));
   if (!appointment || appointment.questions.includes(question)) return appointment;
   return saveCareEntry(sql, { ...appointment, questions: [...appointment.questions, question] }, now);
 }

@@ -18,12 +18,11 @@ export interface CareDraft {
   area: Area | null;
   hoursWorn: string;
   comfort: number | null;
-  routineId: string | null;
   questions: string[];
   note: string;
 }
 
-export function toCareDraft(entry: CareEntry): CareDraft {
+export function toCareDraft({ routineId, ...entry }: CareEntry): CareDraft {
   return {
     ...entry,
     date: getDay(entry.date),
@@ -34,25 +33,25 @@ export function toCareDraft(entry: CareEntry): CareDraft {
   };
 }
 
-/** Keeps only the fields of the draft's type. `saveCareEntry` validates the result. */
-export function toCareEntry(draft: CareDraft): CareEntry {
+/**
+ * Takes only the fields of the draft's type. While the type stays the same, `storedEntry` keeps its other
+ * fields, which a restored backup can hold. `saveCareEntry` validates the result.
+ */
+export function toCareEntry(draft: CareDraft, storedEntry: CareEntry | null): CareEntry {
+  const { id, type, note } = draft;
+  const date = joinDayAndTime(draft.date, draft.time);
+  const isTypeUnchanged = storedEntry?.type === type;
   const questions = draft.questions.map((question) => question.trim()).filter(Boolean);
-  if (draft.type !== 'appointment' && questions.length > 0) {
+  if (type !== 'appointment' && !isTypeUnchanged && questions.length > 0) {
     throw new ValidationError({
       type: 'Only an appointment keeps questions. Choose Appointment and remove them first.',
     });
   }
-  const entry = { ...createCareEntry(draft.id, draft.type, joinDayAndTime(draft.date, draft.time)), note: draft.note };
-  if (draft.type === 'compression') {
-    const { garmentId, area, comfort } = draft;
-    const garment = draft.garment.trim() || null;
-    return { ...entry, garment, garmentId, area, hoursWorn: parseTypedNumber(draft.hoursWorn), comfort };
-  }
-  if (draft.type === 'note' && draft.note.trim() === '') throw new ValidationError({ note: 'Write your note first.' });
-  return {
-    ...entry,
-    durationMin: parseTypedNumber(draft.durationMin),
-    routineId: draft.type === 'movement' ? draft.routineId : null,
-    questions,
-  };
+  if (type === 'note' && note.trim() === '') throw new ValidationError({ note: 'Write your note first.' });
+
+  const entry = { ...(isTypeUnchanged ? storedEntry : createCareEntry(id, type, date)), date, questions, note };
+  if (type !== 'compression') return { ...entry, durationMin: parseTypedNumber(draft.durationMin) };
+  const { garmentId, area, comfort } = draft;
+  const garment = draft.garment.trim() || null;
+  return { ...entry, garment, garmentId, area, hoursWorn: parseTypedNumber(draft.hoursWorn), comfort };
 }

@@ -6,7 +6,9 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-/** Matches SQLite's message for `SQLITE_CORRUPT`, because expo-sqlite does not expose the result code. */
+/** SQLite's message for `SQLITE_CORRUPT`. expo-sqlite does not expose the result code. */
+export const CORRUPTION_ERROR_TEXT = 'database disk image is malformed';
+
 export function isCorruptionError(error: unknown): boolean {
-  return error instanceof Error && error.message.includes('database disk image is malformed');
+  return error instanceof Error && error.message.includes(CORRUPTION_ERROR_TEXT);
 }

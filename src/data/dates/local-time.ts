@@ -29,6 +29,10 @@ export function getTime(localDateTime: LocalDateTime): Time {
   return localDateTime.slice(11);
 }
 
+export function getStartOfHour(localDateTime: LocalDateTime): LocalDateTime {
+  return `${localDateTime.slice(0, -2)}00`;
+}
+
 export function joinDayAndTime(day: Day, time: Time): LocalDateTime {
   return `${day}T${time}`;
 }

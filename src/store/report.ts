@@ -8,13 +8,13 @@ import { loadReport } from '@/data/report/report';
 import { getLastReportConfig, saveReportConfig } from '@/data/report/report-config-repository';
 import { getPaper, getReportFileName, type ReportDefaults, type ReportOptions } from '@/data/report/report-options';
 import { describeSectionCounts } from '@/data/report/section-counts';
-import { useAction, type Action } from '../actions';
-import { useCurrentHour, useToday } from '../now';
-import { useDatabaseQuery, useDatabaseSnapshot } from '../queries';
-import { useServices } from '../services';
-import { useRunWithSystemUi } from '../system-ui';
-import { rejectAfterTimeout } from '../timeout';
-import { useWrite } from '../writes';
+import { useAction, type Action } from './actions';
+import { useCurrentHour, useToday } from './now';
+import { useDatabaseQuery, useDatabaseSnapshot } from './queries';
+import { useServices } from './services';
+import { useRunWithSystemUi } from './system-ui';
+import { rejectAfterTimeout } from './timeout';
+import { useWrite } from './writes';
 
 /** expo-print has no timeout of its own. */
 const PRINT_TIMEOUT_MS = 60_000;
