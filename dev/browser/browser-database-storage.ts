@@ -1,6 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { DatabaseStorage } from '@/api/device/database-storage';
 import type { Sql } from '@/data/database/database';
+import { CORRUPTION_ERROR_TEXT } from '@/data/database/errors';
 import { createOption, describeFault, type Option } from '../stand-ins/option';
 
 const FILE_NAME_KEY = 'databaseFileName';
@@ -8,7 +9,7 @@ const DEFAULT_FILE_NAME = 'lulltide.db';
 const ALTERNATE_FILE_NAME = 'lulltide-alternate.db';
 
 interface BrowserDatabaseStorage extends DatabaseStorage {
-  options: { state: Option<'working' | 'full' | 'unreadable'> };
+  options: { state: Option<'working' | 'full' | 'unreadable' | 'corrupt'> };
 }
 
 /** The browser cannot rename a database, so the current file and the archived one swap between two names. */
@@ -19,9 +20,12 @@ function getFileNames(): { current: string; archived: string } {
 
 /** The browser build of expo-sqlite, with faults that the developer menu can turn on. */
 export function createBrowserDatabaseStorage(): BrowserDatabaseStorage {
-  const state = createOption('Database', ['working', 'full', 'unreadable']);
-  const rejectWithFault = (): Promise<never> => Promise.reject(new Error(describeFault(state)));
+  const state = createOption('Database', ['working', 'full', 'unreadable', 'corrupt']);
   let currentConnection: SQLiteDatabase | null = null;
+
+  function rejectWithFault(): Promise<never> {
+    return Promise.reject(new Error(state.get() === 'corrupt' ? CORRUPTION_ERROR_TEXT : describeFault(state)));
+  }
 
   return {
     options: { state },
@@ -36,7 +40,9 @@ export function createBrowserDatabaseStorage(): BrowserDatabaseStorage {
         runAsync: (source, parameters) =>
           state.get() === 'working' ? connection.runAsync(source, parameters) : rejectWithFault(),
         getAllAsync: (source, parameters) =>
-          state.get() === 'unreadable' ? rejectWithFault() : connection.getAllAsync(source, parameters),
+          ['unreadable', 'corrupt'].includes(state.get())
+            ? rejectWithFault()
+            : connection.getAllAsync(source, parameters),
       };
     },
     async replaceDatabase(populate) {

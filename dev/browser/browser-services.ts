@@ -14,7 +14,7 @@ import { createFakeSecureStorage } from '../stand-ins/fake-secure-storage';
 import { createBrowserDatabaseStorage } from './browser-database-storage';
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { createBrowserFileStorage } from './browser-file-storage';
-import { BrowserHtmlPreview } from './browser-html-preview';
+import { createBrowserHtmlPreview } from './browser-html-preview';
 import { createBrowserPrinter } from './browser-printer';
 import { createBrowserRoutineServices } from './browser-routine-services';
 import { browserShareSheet } from './browser-share-sheet';
@@ -32,7 +32,7 @@ export function createBrowserServices(): Services {
     fileStorage: createBrowserFileStorage(),
     generateId,
     haptics: expoHaptics,
-    HtmlPreview: BrowserHtmlPreview,
+    HtmlPreview: createBrowserHtmlPreview(),
     locale: getLocaleSettings(),
     notifier: createFakeNotifier(),
     printer: createBrowserPrinter(),

@@ -1,6 +1,7 @@
 import { buildCheckIn, buildCompression, buildGarment } from '@dev/testing/records';
 import { captureScreen } from '../support/capture-screen';
 import { launchApp, pickDay, pressButton, test } from '../support/fixtures';
+import { LONG_NAME, LONG_NOTE } from '../support/long-text';
 
 test('a new check-in', async ({ page }) => {
   await launchApp(page, { path: '/check-in' });
@@ -69,4 +70,11 @@ test('other care', async ({ page }) => {
 test('a deleted entry', async ({ page }) => {
   await launchApp(page, { path: '/care?id=deleted' });
   await captureScreen(page, 'editor-missing-entry');
+});
+
+test('care with the longest content', async ({ page }) => {
+  await launchApp(page, { path: '/care', records: { garments: [buildGarment({ name: LONG_NAME })] } });
+  await page.getByRole('textbox', { name: 'Note' }).fill(`${LONG_NOTE}This sentence takes the note past its limit.`);
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'care-longest');
 });

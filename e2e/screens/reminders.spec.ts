@@ -1,3 +1,4 @@
+import { buildReminder } from '@dev/testing/records';
 import { captureScreen } from '../support/capture-screen';
 import { launchApp, pressButton, test } from '../support/fixtures';
 
@@ -28,4 +29,13 @@ test('scheduler failure', async ({ page }) => {
   await launchApp(page, { path, sample: 'four-months', options: { 'Notification scheduler': 'throws' } });
   await page.getByText('Your phone didn’t update your reminders').waitFor();
   await captureScreen(page, 'reminders-failed');
+});
+
+test('more reminders than the phone holds', async ({ page }) => {
+  const reminders = Array.from({ length: 11 }, (_reminder, index) =>
+    buildReminder({ type: 'compression', time: `${index + 10}:00`, weekdays: [1, 2, 3, 4, 6, 7] }),
+  );
+  await launchApp(page, { path, records: { reminders }, options: { Notifications: 'granted' } });
+  await page.getByText('Not scheduled', { exact: true }).waitFor();
+  await captureScreen(page, 'reminders-over-limit');
 });

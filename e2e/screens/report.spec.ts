@@ -23,3 +23,10 @@ test('report since a visit that was never logged, with no section', async ({ pag
   }
   await captureScreen(page, 'report-options-messages');
 });
+
+test('a preview that fails', async ({ page }) => {
+  await launchApp(page, { path: '/report', options: { ...PLUS, 'Report preview': 'fails' } });
+  await pressButton(page, 'Preview');
+  await page.getByText('This didn’t load').waitFor();
+  await captureScreen(page, 'report-preview-failed');
+});

@@ -33,6 +33,8 @@ test('routine safety card', async ({ page }) => {
   await pressButton(page, 'Download Legs up, five minutes');
   await page.getByText('On this phone').waitFor();
   await captureScreen(page, 'routine-safety');
+  await pressButton(page, 'Remove download');
+  await captureScreen(page, 'routine-remove-download', { isFullLength: false });
 });
 
 test('routine player', async ({ page }) => {
@@ -50,4 +52,19 @@ test('routine player', async ({ page }) => {
   await captureScreen(page, 'routine-player-failed', { isFullLength: false });
   await pressButton(page, 'Stop');
   await captureScreen(page, 'routine-log-offer');
+});
+
+test('a routine that is not in the catalog', async ({ page }) => {
+  await launchApp(page, { path: '/routine?id=removed' });
+  await page.getByText('This routine isn’t available').waitFor();
+  await captureScreen(page, 'routine-missing');
+});
+
+test('a finished routine', async ({ page }) => {
+  await launchApp(page, { path: '/routine?id=el-01' });
+  await pressButton(page, 'I’m ready');
+  await expect(page.getByRole('timer')).toHaveText('0:08');
+  await page.locator('video').evaluate((video: HTMLVideoElement) => (video.currentTime = video.duration - 1));
+  await page.getByText('That’s the routine done').waitFor();
+  await captureScreen(page, 'routine-finished');
 });
