@@ -53,5 +53,4 @@ test('a database that will not open is replaced from a backup', async ({ page })
   await pressButton(page, 'Settings');
 
   expect(parseData(await exportData(page)).symptomEntries).toHaveLength(100);
-  await deleteAllData(page);
 });

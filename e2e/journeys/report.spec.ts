@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { buildCheckIn, buildCompression, buildFlare, TODAY } from '../../dev/testing/records';
-import { getRangeEndingOn, listDays } from '../../src/data/dates/days';
+import { buildCheckIn, buildCompression, buildFlare, TODAY } from '@dev/testing/records';
+import { getRangeEndingOn, listDays } from '@/data/dates/days';
 import { expect, launchApp, pickDay, pressButton, test } from '../support/fixtures';
 import { BLOCKED_CLOCK_SCRIPT, exportPdf } from '../support/report';
 

@@ -1,4 +1,4 @@
-import { buildCheckIn, buildFlare } from '../../dev/testing/records';
+import { buildCheckIn, buildFlare } from '@dev/testing/records';
 import { captureScreen } from '../support/capture-screen';
 import { launchApp, test } from '../support/fixtures';
 

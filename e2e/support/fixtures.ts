@@ -1,6 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
-import type { OptionValues } from '../../dev/browser/automation';
-import type { SampleRequest } from '../../dev/sample-data/load-sample';
+import type { OptionValues } from '@dev/browser/automation';
+import type { SampleRequest } from '@dev/sample-data/load-sample';
 
 /** Browser tests start on Tuesday 12 January 2027 at 09:41 in London. */
 const START_TIME = '2027-01-12T09:41:00Z';

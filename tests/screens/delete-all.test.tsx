@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { deleteAllData, shareExport } from '@dev/testing/backup-actions';
 import { launchApp, type LaunchedApp } from '@dev/testing/launch-app';
-import { buildCareEntry, buildCheckIn, buildFlare, TODAY } from '@dev/testing/records';
+import { buildCareEntry, buildCheckIn, buildFlare, buildWearTimer, TODAY } from '@dev/testing/records';
 import { failWrites, openTab, pressButton, pressButtonTwice, typeText } from '@dev/testing/user-actions';
 import { listCheckIns } from '@/data/check-ins/check-in-repository';
 import { getRangeEndingOn, listDays } from '@/data/dates/days';
@@ -68,16 +68,33 @@ test('a known note cannot be found in the bytes of the database afterwards', asy
   expect(Buffer.from(connection.exportBytes()).includes(NOTE)).toBe(false);
 });
 
-test('exported files and downloads are deleted', async () => {
+test('exported files are deleted', async () => {
   const { services } = await launchSettings();
-  const deleteDownloads = jest.spyOn(services.downloadStorage, 'deleteAllFiles');
   await shareExport(services);
   await pressButton('Close');
 
   await deleteAllData();
 
   expect(services.fileStorage.exportedFiles.size).toBe(0);
+});
+
+test('downloads are deleted', async () => {
+  const { services } = await launchSettings();
+  const deleteDownloads = jest.spyOn(services.downloadStorage, 'deleteAllFiles');
+
+  await deleteAllData();
+
   expect(deleteDownloads).toHaveBeenCalledTimes(1);
+});
+
+test('a running wear timer is deleted', async () => {
+  await launchApp({ records: { wearTimers: [buildWearTimer()] } });
+  await pressButton('Settings');
+
+  await deleteAllData();
+
+  await pressButton('Back');
+  expect(screen.getByRole('button', { name: 'Set up the wear timer' })).toBeOnTheScreen();
 });
 
 test('the cached subscription is kept', async () => {
@@ -108,15 +125,32 @@ test('exporting first deletes nothing, even with DELETE typed', async () => {
   expect(await countCheckIns(app)).toBe(7);
 });
 
-test('a double press deletes once and returns to Settings', async () => {
+test('a double press deletes once', async () => {
   const app = await launchSettings();
   const deleteDownloads = jest.spyOn(app.services.downloadStorage, 'deleteAllFiles');
   await pressButton('Delete all data');
-  await typeText('Type DELETE to confirm', 'DELETE ');
+  await typeText('Type DELETE to confirm', 'DELETE');
 
   await pressButtonTwice('Delete everything');
 
   expect(deleteDownloads).toHaveBeenCalledTimes(1);
+});
+
+test('DELETE with the space that a keyboard appends is accepted', async () => {
+  const app = await launchSettings();
+  await pressButton('Delete all data');
+  await typeText('Type DELETE to confirm', 'DELETE ');
+
+  await pressButton('Delete everything');
+
+  expect(await countCheckIns(app)).toBe(0);
+});
+
+test('a completed deletion returns to Settings', async () => {
+  const app = await launchSettings();
+
+  await deleteAllData();
+
   expect(app.getPathname()).toBe('/settings');
 });
 
@@ -130,16 +164,30 @@ test('a failed write deletes nothing and says so', async () => {
   expect(await countCheckIns(app)).toBe(7);
 });
 
-test('a file that cannot be deleted is reported, the rest is deleted, and the screen stays for a retry', async () => {
-  const app = await launchSettings();
-  const deleteDownloads = jest.spyOn(app.services.downloadStorage, 'deleteAllFiles');
-  jest.spyOn(app.services.fileStorage, 'deleteExports').mockImplementation(() => {
-    throw new Error('permission denied');
+describe('with an export that cannot be deleted', () => {
+  async function launchWithUndeletableExport() {
+    const app = await launchSettings();
+    jest.spyOn(app.services.fileStorage, 'deleteExports').mockImplementation(() => {
+      throw new Error('permission denied');
+    });
+    return app;
+  }
+
+  test('the screen says so and stays for a retry', async () => {
+    const app = await launchWithUndeletableExport();
+
+    await deleteAllData();
+
+    expect(screen.getByText(/some files are still on this phone/)).toBeOnTheScreen();
+    expect(app.getPathname()).toBe('/settings/delete-data');
   });
 
-  await deleteAllData();
+  test('downloads are still deleted', async () => {
+    const { services } = await launchWithUndeletableExport();
+    const deleteDownloads = jest.spyOn(services.downloadStorage, 'deleteAllFiles');
 
-  expect(screen.getByText(/some files are still on this phone/)).toBeOnTheScreen();
-  expect(deleteDownloads).toHaveBeenCalledTimes(1);
-  expect(app.getPathname()).toBe('/settings/delete-data');
+    await deleteAllData();
+
+    expect(deleteDownloads).toHaveBeenCalledTimes(1);
+  });
 });

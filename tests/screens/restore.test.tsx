@@ -69,19 +69,16 @@ test('cancelling the preview adds nothing', async () => {
   expect((await readStoredData(app)).symptomEntries).toEqual([]);
 });
 
-test('the preview names what will be skipped and the flare that will be ended', async () => {
+test.each([
+  [/^1 item you already have/, { symptomEntries: [buildCheckIn()] }],
+  [/^1 compression entry that would take a day past 24 hours/, { careEntries: [buildCompression({ hoursWorn: 5 })] }],
+  [/flare from 2 January 2027 will be added as ended on 5 January 2027/, { flares: [buildFlare({ startDate: '2027-01-02' })] }],
+])('the preview describes a conflict as %s', async (expected, records) => {
   const { services } = await launchSettings(RECORDS);
-  const backup = buildBackup({
-    symptomEntries: [buildCheckIn()],
-    flares: [buildFlare({ startDate: '2027-01-02' })],
-    careEntries: [buildCompression({ hoursWorn: 5 })],
-  });
 
-  await chooseBackup(services, JSON.stringify(backup));
+  await chooseBackup(services, JSON.stringify(buildBackup(records)));
 
-  expect(screen.getByText(/^1 item you already have/)).toBeOnTheScreen();
-  expect(screen.getByText('1 compression entry that would take a day past 24 hours.')).toBeOnTheScreen();
-  expect(screen.getByText(/flare from 2 January 2027 will be added as ended on 5 January 2027/)).toBeOnTheScreen();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 test('a backup that was restored before has nothing new to add', async () => {
@@ -131,16 +128,27 @@ test('a cancelled picker returns to the sheet without a message', async () => {
   expect(screen.queryByText(/couldn’t be opened/)).toBeNull();
 });
 
-test('a file that cannot be read is reported, and its temporary copy is deleted', async () => {
-  const { services } = await launchSettings();
-  const deleteTemporaryCopy = jest.fn();
-  services.fileStorage.pickedFile = { sizeBytes: 1, readBytes: () => Promise.reject(new Error()), deleteTemporaryCopy };
-  await pressButton('Restore from a backup');
+describe('a file that cannot be read', () => {
+  async function chooseUnreadableFile() {
+    const { services } = await launchSettings();
+    const file = { sizeBytes: 1, readBytes: () => Promise.reject(new Error()), deleteTemporaryCopy: jest.fn() };
+    services.fileStorage.pickedFile = file;
+    await pressButton('Restore from a backup');
+    await pressButton('Choose a file');
+    return file;
+  }
 
-  await pressButton('Choose a file');
+  test('shows a message', async () => {
+    await chooseUnreadableFile();
 
-  expect(screen.getByText(/That file couldn’t be opened/)).toBeOnTheScreen();
-  expect(deleteTemporaryCopy).toHaveBeenCalledTimes(1);
+    expect(screen.getByText(/That file couldn’t be opened/)).toBeOnTheScreen();
+  });
+
+  test('has its temporary copy deleted', async () => {
+    const file = await chooseUnreadableFile();
+
+    expect(file.deleteTemporaryCopy).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('a failed restore is shown and can be tried again from the preview', async () => {
