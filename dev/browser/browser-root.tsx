@@ -24,8 +24,8 @@ const PHONE_STYLE: CSSProperties = {
   overflow: 'hidden',
 };
 
-/** A phone draws no focus ring around a text field. */
-const INPUT_CSS = 'input:focus, textarea:focus { outline: none }';
+/** A phone draws no focus ring around a text field, and a multiline one grows with its text. */
+const INPUT_CSS = 'input:focus, textarea:focus { outline: none } textarea { field-sizing: content }';
 
 function persistOption(option: Option): void {
   const key = `option:${option.label}`;

@@ -6,6 +6,7 @@ import { LONG_NAME, LONG_NOTE } from '../support/long-text';
 test('a new check-in', async ({ page }) => {
   await launchApp(page, { path: '/check-in' });
   await pressButton(page, 'Save check-in');
+  await page.getByText('Rate or add at least one thing first.').waitFor();
   await captureScreen(page, 'check-in-empty', { isFullLength: false });
 });
 

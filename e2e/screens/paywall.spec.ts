@@ -3,7 +3,7 @@ import { launchApp, pressButton, setOptions, test } from '../support/fixtures';
 
 test('paywall', async ({ page }) => {
   await launchApp(page, { path: '/paywall' });
-  await page.getByText('$29.99').waitFor();
+  await page.getByText('$29.99', { exact: true }).waitFor();
   await captureScreen(page, 'paywall');
   await pressButton(page, 'Restore');
   await page.getByText('no subscription to restore').waitFor();

@@ -1,31 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
+import { scaleText } from './large-text';
 
-const LARGE_FONT_SCALE = 2;
-const MAX_SCREENSHOT_HEIGHT = 3200;
+const MAX_SCREENSHOT_HEIGHT = 6000;
 const MAX_RESIZE_COUNT = 3;
 const LAYOUT_SETTLE_MS = 350;
-
-/** Runs in the page. The browser has no font scale, so this applies one as a phone does, up to each text's limit. */
-function scaleText(fontScale: number) {
-  function getMaxScale(element: Element) {
-    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
-      if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier;
-    }
-    return fontScale;
-  }
-  const elements = [...document.querySelectorAll<HTMLElement>('#root [dir=auto]:not([data-scaled])')];
-  const styles = elements.map((element) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    const scale = Math.min(fontScale, getMaxScale(element));
-    return { fontSize: `${parseFloat(fontSize) * scale}px`, lineHeight: `${parseFloat(lineHeight) * scale}px` };
-  });
-  elements.forEach((element, index) => {
-    Object.assign(element.style, styles[index]);
-    element.dataset.scaled = '';
-  });
-}
 
 /** Runs in the page. Returns how much taller the viewport must be to show the visible screen without scrolling. */
 function measureOverflow() {
@@ -64,7 +43,7 @@ export async function captureScreen(page: Page, name: string, { isFullLength = t
   const projectName = test.info().project.name;
   const viewport = page.viewportSize()!;
   await page.waitForTimeout(LAYOUT_SETTLE_MS);
-  if (projectName === 'large-text') await page.evaluate(scaleText, LARGE_FONT_SCALE);
+  if (projectName === 'large-text') await scaleText(page);
   if (isFullLength) await fitViewportToContent(page);
   await page.screenshot({ path: `build/screenshots/${name}.${projectName}.png` });
   if (projectName === 'light' || projectName === 'dark') await expectAccessible(page);

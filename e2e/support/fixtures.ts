@@ -1,6 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import type { OptionValues } from '@dev/browser/automation';
 import type { SampleRequest } from '@dev/sample-data/load-sample';
+import { overrideFontScale } from './large-text';
 
 /** Browser tests start on Tuesday 12 January 2027 at 09:41 in London. */
 const START_TIME = '2027-01-12T09:41:00Z';
@@ -41,7 +42,8 @@ export async function pickDay(page: Page, label: string, day: string) {
 /** Fails a test whose page logs an error, except for the messages that match `expectedConsoleError`. */
 export const test = base.extend<{ expectedConsoleError: RegExp | null }>({
   expectedConsoleError: [null, { option: true }],
-  page: async ({ page, expectedConsoleError }, runTest) => {
+  page: async ({ page, expectedConsoleError }, runTest, { project }) => {
+    if (project.name === 'large-text') await overrideFontScale(page);
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));

@@ -28,10 +28,19 @@ export const CONNECT_MESSAGE = 'Connect to stream this routine.';
 
 export const SAFETY_HEADLINE = 'Stop if anything feels sharp, sudden or unusual.';
 
-export const SAFETY_PARAGRAPHS = [
-  'Go at your own pace and keep breathing. Smaller movements count, and so does resting. If your joints are very flexible or your knees are sore, stay in an easy range and keep your knees soft.',
-  'Don’t start if a leg is newly hot, red or darker than usual, or suddenly more swollen or painful, or if you feel feverish. Get medical advice today. For chest pain, sudden breathlessness or fainting, call emergency services.',
-  'Check with your clinician first if you are pregnant, have had recent surgery or a blood clot, or have a heart, lung or circulation condition. If you wear compression, follow the advice you were given.',
+export const SAFETY_SECTIONS = [
+  {
+    heading: 'Your pace',
+    text: 'Go at your own pace and keep breathing. Smaller movements count, and so does resting. If your joints are very flexible or your knees are sore, stay in an easy range and keep your knees soft.',
+  },
+  {
+    heading: 'When not to start',
+    text: 'Don’t start if a leg is newly hot, red or darker than usual, or suddenly more swollen or painful, or if you feel feverish. Get medical advice today. For chest pain, sudden breathlessness or fainting, call emergency services.',
+  },
+  {
+    heading: 'When to ask first',
+    text: 'Check with your clinician first if you are pregnant, have had recent surgery or a blood clot, or have a heart, lung or circulation condition. If you wear compression, follow the advice you were given.',
+  },
 ];
 
 export const AFTER_LYING_MESSAGE = 'Roll to your side and sit for a moment before you stand.';

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     zIndex: 1,
     pointerEvents: 'box-none',
   },
-  label: { flex: 1, pointerEvents: 'none' },
+  label: { flex: 1, paddingVertical: SPACING.sm, pointerEvents: 'none' },
   clear: {
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,

@@ -72,6 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
   },
   beforeClear: { paddingRight: 0 },
   valueLabel: { flexShrink: 1 },

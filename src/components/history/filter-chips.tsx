@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Tone } from '@/constants/theme';
 import type { HistoryFilter } from '@/data/history/history-repository';
-import { Chip, ChipGroup } from '../ui/chip';
+import { Chip, ScrollingChipGroup } from '../ui/chip';
 
 const FILTERS: { value: HistoryFilter; label: string; dotTone?: Tone }[] = [
   { value: 'all', label: 'All' },
@@ -18,7 +18,7 @@ export function FilterChips({
   onChange: (filter: HistoryFilter) => void;
 }): ReactNode {
   return (
-    <ChipGroup label="Kind of entry" role="radiogroup">
+    <ScrollingChipGroup label="Kind of entry" role="radiogroup">
       {FILTERS.map(({ value, ...chip }) => (
         <Chip
           key={value}
@@ -29,6 +29,6 @@ export function FilterChips({
           {...chip}
         />
       ))}
-    </ChipGroup>
+    </ScrollingChipGroup>
   );
 }

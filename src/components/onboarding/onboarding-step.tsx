@@ -9,7 +9,9 @@ import { createThemedStyles } from '../ui/theme';
 import { useAnnouncement } from '../ui/use-announcement';
 
 const STEP_NUMBERS = [1, 2, 3];
-const ARTWORK_HEIGHT_RATIO = 0.28;
+/** Shows the whole sun, and little of the sky above it. */
+const ARTWORK_ASPECT_RATIO = 1.5;
+const MAX_ARTWORK_HEIGHT = 300;
 
 interface OnboardingStepProps {
   stepNumber: number;
@@ -22,11 +24,11 @@ interface OnboardingStepProps {
 export function OnboardingStep({ stepNumber, title, introduction, buttons, children }: OnboardingStepProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   useAnnouncement(title);
   return (
     // The buttons scroll with the text, so the disclaimer cannot be accepted before it has been on screen.
-    <SunriseScrollView artworkHeight={height * ARTWORK_HEIGHT_RATIO}>
+    <SunriseScrollView artworkHeight={Math.min(MAX_ARTWORK_HEIGHT, width / ARTWORK_ASPECT_RATIO)}>
       <View style={styles.content}>
         <Text variant="title" role="heading">
           {title}

@@ -14,6 +14,9 @@ import { useBackHandler } from '../ui/use-back-handler';
 import { Portal } from './portal';
 import { ENTER_DURATION_MS, useSheetMotion } from './use-sheet-motion';
 
+/** The title does not scroll, and can be a name that the user typed. */
+const MAX_TITLE_LINE_COUNT = 3;
+
 interface SheetProps {
   title: string;
   /** What a screen reader speaks when the sheet opens. The default is `title`. */
@@ -47,7 +50,7 @@ function SheetLayer({ title, announcement = title, onDismiss, children }: SheetP
         <Animated.View style={[styles.sheet, motionStyle]}>
           <GestureDetector gesture={gesture}>
             <View collapsable={false} style={styles.header}>
-              <Text variant="heading" role="heading" style={styles.fill}>
+              <Text variant="heading" role="heading" numberOfLines={MAX_TITLE_LINE_COUNT} style={styles.fill}>
                 {title}
               </Text>
               <IconButton icon={X} label="Close" onPress={onDismiss} />

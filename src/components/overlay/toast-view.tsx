@@ -40,16 +40,18 @@ export function ToastView(): ReactNode {
     <KeyboardStickyView style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <View role="alert" style={styles.toast}>
         {toast.isError && <Icon source={CircleAlert} color="background" />}
-        <Text variant="secondary" color="background" style={styles.message}>
-          {toast.message}
-        </Text>
-        {toast.action && (
-          <Touchable onPress={toastAction.run} style={styles.button}>
-            <Text variant="bodyStrong" color="background">
-              {toast.action.label}
-            </Text>
-          </Touchable>
-        )}
+        <View style={styles.content}>
+          <Text variant="secondary" color="background" style={styles.message}>
+            {toast.message}
+          </Text>
+          {toast.action && (
+            <Touchable onPress={toastAction.run} style={styles.button}>
+              <Text variant="bodyStrong" color="background">
+                {toast.action.label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
         <Touchable aria-label="Dismiss message" onPress={hideToast} style={styles.button}>
           <Icon source={X} color="background" size={SIZES.iconSmall} />
         </Touchable>
@@ -69,6 +71,15 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.text,
   },
-  message: { flex: 1, paddingVertical: SPACING.lg },
+  // The action goes below a message that needs the whole line.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
   button: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -9,6 +9,7 @@ import { Editor } from '../form/editor';
 import { useField } from '../form/use-field';
 import { Card, ListCard } from '../ui/card';
 import { Chip, ChipGroup } from '../ui/chip';
+import { SectionHeading } from '../ui/section-heading';
 import { Text } from '../ui/text';
 import { ToggleRow } from '../ui/toggle';
 import { NotificationPreview } from './notification-preview';
@@ -27,20 +28,20 @@ function ReminderFields({ isNew }: { isNew: boolean }): ReactNode {
 
   return (
     <>
-      <Card title="Remind me about">
-        <ChipGroup label="Remind me about" role="radiogroup">
-          {REMINDER_TYPES.map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              label={REMINDER_TYPE_LABELS[option]}
-              icon={REMINDER_TYPE_ICONS[option]}
-              isSelected={option === type.value}
-              onPress={() => changeType(option)}
-            />
-          ))}
-        </ChipGroup>
-      </Card>
+      <SectionHeading>Remind me about</SectionHeading>
+      <ChipGroup label="Remind me about" role="radiogroup">
+        {REMINDER_TYPES.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            label={REMINDER_TYPE_LABELS[option]}
+            icon={REMINDER_TYPE_ICONS[option]}
+            isOnBackground
+            isSelected={option === type.value}
+            onPress={() => changeType(option)}
+          />
+        ))}
+      </ChipGroup>
       <ListCard>
         <TimeRow label="Time" value={time.value} onChange={time.setValue} error={time.error} />
         {!isNew && <ToggleRow label="Reminder on" isOn={enabled.value} onChange={enabled.setValue} />}

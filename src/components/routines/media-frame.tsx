@@ -26,10 +26,6 @@ export function MediaFrame({ children }: { children: ReactNode }): ReactNode {
   return <Card style={useStyles().frame}>{children}</Card>;
 }
 
-export function Viewport({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useStyles().viewport}>{children}</View>;
-}
-
 const useStyles = createThemedStyles((colors) => ({
   frame: { padding: FRAME_WIDTH, gap: 0 },
   viewport: {

@@ -15,6 +15,7 @@ import {
 import type { RemoteCatalog } from '@/store/routines/catalog';
 import { Button } from '../ui/button';
 import { Card, ListCard } from '../ui/card';
+import { useHasLargeText } from '../ui/font-scale';
 import { Header } from '../ui/header';
 import { ListRow } from '../ui/list-row';
 import { Screen } from '../ui/screen';
@@ -26,7 +27,6 @@ import { DownloadCard } from './download-card';
 import { MediaFrame, Thumbnail } from './media-frame';
 import { RoutineStatus } from './routine-status';
 import { SafetyCard } from './safety-card';
-import { useHasLargeText } from './use-has-large-text';
 
 interface RoutineOverviewProps {
   item: LibraryItem;

@@ -5,13 +5,13 @@ import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { joinDetails } from '@/data/format/descriptions';
 import type { LibraryItem } from '@/data/routines/library';
 import { describeRoutine } from '@/data/routines/routine-text';
+import { useHasLargeText } from '../ui/font-scale';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { DownloadButton } from './download-button';
 import { Thumbnail } from './media-frame';
 import { openRoutine } from './open-routine';
 import { RoutineStatus } from './routine-status';
-import { useHasLargeText } from './use-has-large-text';
 
 interface RoutineRowProps {
   item: LibraryItem;

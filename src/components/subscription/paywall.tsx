@@ -50,6 +50,7 @@ export function Paywall(): ReactNode {
             onPress={() => selectedPlan && purchasePlan(selectedPlan.id)}
           />
           <Text variant="caption" isCentered maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
+            {selectedPlan && `${selectedPlan.price} a ${selectedPlan.period}. `}
             Renews automatically until you cancel in your store settings.
           </Text>
         </>

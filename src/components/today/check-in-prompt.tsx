@@ -63,6 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.full,
     borderWidth: 1,
     borderColor: `${colors.onHero}99`,

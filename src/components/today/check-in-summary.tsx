@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexBasis: '30%',
     flexGrow: 1,
-    paddingLeft: 10,
+    paddingLeft: SPACING.sm,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.field,
     backgroundColor: colors.background,

@@ -8,7 +8,8 @@ import { sortByCount } from '@/data/trends/statistics';
 import type { Trends } from '@/data/trends/trends';
 import { BodyMap } from '../ui/body-map';
 import { Card } from '../ui/card';
-import { CountRow, useFontScale } from './bars';
+import { useFontScale } from '../ui/font-scale';
+import { CountRow } from './bars';
 
 const TITLE = 'Areas you marked';
 const BODY_MAP_WIDTH = 100;

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MAX_FONT_SCALE, RADII, SPACING, type ColorName, type Tone } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING, type ColorName, type Tone } from '@/constants/theme';
+import { useFontScale } from '../ui/font-scale';
 import { Text } from '../ui/text';
 import { useColors } from '../ui/theme';
 
 const BAR_HEIGHT = 10;
 const COUNT_WIDTH = 22;
-
-export function useFontScale(): number {
-  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-}
 
 interface BarProps {
   /** From 0 to 1. */

@@ -1,10 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SPACING } from '@/constants/theme';
 import { METRIC_LABELS, METRICS, type Metric } from '@/constants/trends';
 import type { Trends } from '@/data/trends/trends';
 import { Card } from '../ui/card';
-import { Chip } from '../ui/chip';
+import { Chip, ScrollingChipGroup } from '../ui/chip';
 import { MetricCard } from './metric-card';
 
 const LEADING_METRIC = 'heaviness';
@@ -22,14 +20,7 @@ export function MetricCharts({ trends }: { trends: Trends }): ReactNode {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        role="group"
-        aria-label="Symptoms to chart"
-        showsHorizontalScrollIndicator={false}
-        style={styles.chips}
-        contentContainerStyle={styles.chipsContent}
-      >
+      <ScrollingChipGroup label="Symptoms to chart">
         {CHIP_ORDER.map((metric) => (
           <Chip
             key={metric}
@@ -39,7 +30,7 @@ export function MetricCharts({ trends }: { trends: Trends }): ReactNode {
             onPress={() => toggleMetric(metric)}
           />
         ))}
-      </ScrollView>
+      </ScrollingChipGroup>
       {metrics.length === 0 && <Card title="No chart chosen" subtitle="Choose one or more symptoms above." />}
       {metrics.map((metric) => (
         <MetricCard key={metric} trends={trends} metric={metric} />
@@ -47,8 +38,3 @@ export function MetricCharts({ trends }: { trends: Trends }): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexGrow: 0, marginHorizontal: -SPACING.xl },
-  chipsContent: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
-});

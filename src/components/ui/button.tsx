@@ -69,7 +69,12 @@ export function Button({
     >
       {isPending && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isPending && <Icon source={icon} color={foreground} size={SIZES.iconSmall} />}
-      <Text variant={isCompact ? 'bodyStrong' : 'headline'} color={foreground} isCentered style={styles.label}>
+      <Text
+        variant={isCompact ? 'bodyStrong' : 'headline'}
+        color={foreground}
+        isCentered={variant !== 'text'}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

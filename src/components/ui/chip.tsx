@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING, type Tone } from '@/constants/theme';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
@@ -64,8 +64,27 @@ export function ChipGroup({ label, role = 'group', children }: ChipGroupProps): 
   );
 }
 
+/** One line of chips that scrolls sideways, through the screen's margins. */
+export function ScrollingChipGroup({ label, role = 'group', children }: ChipGroupProps): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      role={role}
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.xl },
+  scrollContent: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
   chip: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,

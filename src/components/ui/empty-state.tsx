@@ -22,7 +22,7 @@ export function EmptyState({ title, message, children }: EmptyStateProps): React
         {title}
       </Text>
       {message !== undefined && (
-        <Text variant="secondary" isCentered>
+        <Text variant="secondary" isCentered style={styles.message}>
           {message}
         </Text>
       )}
@@ -34,4 +34,5 @@ export function EmptyState({ title, message, children }: EmptyStateProps): React
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xxl },
   artwork: { alignItems: 'center', marginBottom: SPACING.xs },
+  message: { marginBottom: SPACING.xs },
 });

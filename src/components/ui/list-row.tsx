@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING, type Tone } from '@/constants/theme';
+import { useHasLargeText } from './font-scale';
 import { Icon, type IconSource } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
@@ -10,6 +11,7 @@ import { Touchable } from './touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  subtitleLineCount?: number;
   /** A short current value, shown at the end of the row. */
   value?: string;
   icon?: IconSource;
@@ -18,15 +20,20 @@ interface ListRowProps {
   isDestructive?: boolean;
   /** Makes the whole row a button with a chevron. */
   onPress?: () => void;
-  /** A control at the end of a row that has no `onPress`. It wraps below the text when space is short. */
+  /** A control at the end of a row that has no `onPress`. With large text, it goes below. */
   control?: ReactNode;
   /** More lines under the subtitle. */
   children?: ReactNode;
 }
 
+function TrailingControl({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useHasLargeText() && styles.controlLine}>{children}</View>;
+}
+
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   value,
   icon,
   tone,
@@ -44,11 +51,15 @@ export function ListRow({
           <Text variant={tone ? 'bodyStrong' : 'body'} color={isDestructive ? 'danger' : 'text'}>
             {title}
           </Text>
-          {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+          {Boolean(subtitle) && (
+            <Text variant="secondary" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </Text>
+          )}
           {children}
         </View>
         {value !== undefined && <Text variant="secondary">{value}</Text>}
-        {control}
+        {control && <TrailingControl>{control}</TrailingControl>}
       </View>
     </>
   );
@@ -79,5 +90,6 @@ const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexShrink: 1 },
   // A long subtitle wraps beside the control instead of pushing it to the next line.
-  textsWithSubtitle: { flexBasis: '52%' },
+  textsWithSubtitle: { flexBasis: '45%' },
+  controlLine: { width: '100%', alignItems: 'flex-start', marginTop: SPACING.xs },
 });

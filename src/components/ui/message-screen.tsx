@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/constants/theme';
 import { EmptyState } from './empty-state';
 import { Screen } from './screen';
 
@@ -14,4 +15,4 @@ export function MessageScreen(props: ComponentProps<typeof EmptyState>): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ center: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ center: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.lg } });

@@ -33,6 +33,7 @@ export function PutOnCard({ garments, loggedHours }: PutOnCardProps): ReactNode 
           tone="care"
           title="Compression"
           subtitle={garment ? joinDetails([garment.name, loggedLabel]) : loggedLabel || 'Time your wear'}
+          subtitleLineCount={3}
           control={
             <Button
               label={garment ? 'Put on' : 'Set up'}
