@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Backup } from '@/data/backup/backup';
-import { createBackup } from '@/data/backup/create-backup';
+import { createBackupJson } from '@/data/backup/create-backup';
 import type { Database } from '@/data/database/database';
 import { NOW } from './records';
 
@@ -30,6 +30,6 @@ export function buildBackup(overrides: Partial<Backup> = {}): Backup {
 }
 
 /** Reads all of the user's data, for comparing two states of a database. */
-export function readAllData(database: Database): Promise<Backup> {
-  return database.read((sql) => createBackup(sql, NOW.instant));
+export async function readAllData(database: Database): Promise<Backup> {
+  return JSON.parse(await database.read((sql) => createBackupJson(sql, NOW.instant)));
 }

@@ -1,4 +1,4 @@
-/** An in-memory replacement for the part of expo-file-system that the database and export adapters call. */
+/** An in-memory replacement for the part of expo-file-system that the device adapters call. */
 
 const files = new Map<string, string>();
 const directories = new Set<string>();

@@ -16,7 +16,7 @@ import {
 } from '@dev/testing/records';
 import { buildWeeklyReminders } from '@dev/testing/reminders';
 import { failWrites, pressButton, pressButtonTwice, pressControl } from '@dev/testing/user-actions';
-import { createBackup } from '@/data/backup/create-backup';
+import { createBackupJson } from '@/data/backup/create-backup';
 
 const RECORDS = {
   symptomEntries: [buildCheckIn({ pain: 0, impact: 7, note: 'pain <3 & "ok" </td> 🌊\n100% a_b' })],
@@ -35,8 +35,8 @@ function launchSettings(records = {}) {
   return launchApp({ url: '/settings', records });
 }
 
-function readStoredData(app: LaunchedApp) {
-  return app.readDatabase((sql) => createBackup(sql, NOW.instant));
+async function readStoredData(app: LaunchedApp) {
+  return JSON.parse(await app.readDatabase((sql) => createBackupJson(sql, NOW.instant)));
 }
 
 test('export, delete all and restore return every record, with the reminder still disabled', async () => {
@@ -72,7 +72,10 @@ test('cancelling the preview adds nothing', async () => {
 test.each([
   [/^1 item you already have/, { symptomEntries: [buildCheckIn()] }],
   [/^1 compression entry that would take a day past 24 hours/, { careEntries: [buildCompression({ hoursWorn: 5 })] }],
-  [/flare from 2 January 2027 will be added as ended on 5 January 2027/, { flares: [buildFlare({ startDate: '2027-01-02' })] }],
+  [
+    /flare from 2 January 2027 will be added as ended on 5 January 2027/,
+    { flares: [buildFlare({ startDate: '2027-01-02' })] },
+  ],
 ])('the preview describes a conflict as %s', async (expected, records) => {
   const { services } = await launchSettings(RECORDS);
 

@@ -20,6 +20,7 @@ import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
 import { useAnnouncement } from '../ui/use-announcement';
 import { useDisabledBackGesture } from '../ui/use-disabled-back-gesture';
+import { useDoublePressGuard } from '../ui/use-double-press-guard';
 import { PlayerControls } from './player-controls';
 import { RoutineVideo } from './routine-video';
 import { StepGuide } from './step-guide';
@@ -42,6 +43,11 @@ function MuteButton(): ReactNode {
       onPress={toggling.run}
     />
   );
+}
+
+/** It appears where the start button was. */
+function StopButton({ onPress }: { onPress: () => void }): ReactNode {
+  return <Button label="Stop" icon={Square} variant="tinted" onPress={useDoublePressGuard(onPress)} />;
 }
 
 function FailureNotice({ media }: { media: RoutineMedia }): ReactNode {
@@ -102,7 +108,7 @@ export function RoutinePlayer({ media, onEnd }: RoutinePlayerProps): ReactNode {
           ) : (
             <PlayerControls playback={playback} isLastStep={point.stepIndex === routine.steps.length - 1} />
           )}
-          <Button label="Stop" icon={Square} variant="tinted" onPress={stopRoutine} />
+          <StopButton onPress={stopRoutine} />
         </>
       }
     >

@@ -32,6 +32,27 @@ export async function selectRecords<Model extends { id: unknown }>(
   return rows as Model[];
 }
 
+/** Returns the SQL expression that gives `json_object` the value of `column`. */
+function toJsonValue<Model extends { id: unknown }>(table: Table<Model>, column: FieldName<Model>): string {
+  if (table.jsonColumns?.includes(column)) return `json("${column}")`;
+  if (table.booleanColumns?.includes(column)) return `json(iif("${column}", 'true', 'false'))`;
+  return `"${column}"`;
+}
+
+/** Returns the result of `selectRecords` as a JSON array, which SQLite writes off the JavaScript thread. */
+export async function selectRecordsAsJson<Model extends { id: unknown }>(
+  sql: Sql,
+  table: Table<Model>,
+  clauses: string,
+): Promise<string> {
+  const members = table.columns.map((column) => `'${column}', ${toJsonValue(table, column)}`).join(', ');
+  const rows = await sql.getAllAsync<{ json: string }>(
+    `SELECT json_object(${members}) AS json FROM ${table.name} ${clauses}`,
+    [],
+  );
+  return `[${rows.map((row) => row.json).join(',')}]`;
+}
+
 export async function selectFirstRecord<Model extends { id: unknown }>(
   sql: Sql,
   table: Table<Model>,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { getBackupFileName } from '@/data/backup/backup';
 import { clearChangedDays, needsExportSuggestion } from '@/data/backup/changed-days';
-import { createBackup } from '@/data/backup/create-backup';
+import { createBackupJson } from '@/data/backup/create-backup';
 import { describeLastExport, recordExport } from '@/data/backup/last-export';
 import { readClock } from '@/data/dates/local-time';
 import { useAction, type Action } from '../actions';
@@ -33,8 +33,8 @@ export function useExportFlow(onConfirmed: () => void): ExportFlow {
   const sharing = useAction(async () => {
     const { instant, today } = readClock(clock);
     const name = getBackupFileName(today);
-    const backup = await database.read((sql) => createBackup(sql, instant));
-    const uri = fileStorage.writeExport(name, JSON.stringify(backup));
+    const json = await database.read((sql) => createBackupJson(sql, instant));
+    const uri = fileStorage.writeExport(name, json);
     await runWithSystemUi(() => shareSheet.shareFile(uri, 'json'));
     setSharedFile({ name, exportedAt: instant });
   }, EXPORT_FAILED_MESSAGE);
