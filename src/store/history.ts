@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getMonthRange, type Day } from '@/data/dates/days';
-import { listDayMarks, type DayMarks } from '@/data/history/day-marks';
+import { listMonthMarks, type DayMarks } from '@/data/history/day-marks';
 import {
   getHistoryDay,
   getHistoryPage,
@@ -25,8 +25,7 @@ function joinPages({ pages }: { pages: HistoryPage[] }): HistoryDay[] {
 /** `month` is any day of the month. */
 export function useMonthMarks(month: Day): UseQueryResult<DayMarks[]> {
   const today = useToday();
-  const range = getMonthRange(month);
-  return useDatabaseQuery(['monthMarks', range, today], (sql) => listDayMarks(sql, range, today));
+  return useDatabaseQuery(['monthMarks', getMonthRange(month), today], (sql) => listMonthMarks(sql, month, today));
 }
 
 export function useHistoryDay(day: Day): UseQueryResult<HistoryDay> {

@@ -1,5 +1,5 @@
 import type { Sql } from '../database/database';
-import { selectFirstRecord, selectRecords } from '../database/table';
+import { selectFirstRecord } from '../database/table';
 import type { Day } from '../dates/days';
 import { getDay, getStartOfHour, type LocalDateTime, type Now } from '../dates/local-time';
 import type { CareEntry } from './care-entry';
@@ -8,8 +8,11 @@ import { careEntryTable, saveCareEntry } from './care-repository';
 // An appointment is upcoming for the whole of its day: `YYYY-MM-DDTHH:mm` sorts after `YYYY-MM-DD`.
 const UPCOMING_CONDITION = "WHERE type = 'appointment' AND date >= ?";
 
-export function listUpcomingAppointments(sql: Sql, today: Day): Promise<CareEntry[]> {
-  return selectRecords(sql, careEntryTable, `${UPCOMING_CONDITION} ORDER BY date`, [today]);
+export async function listUpcomingAppointmentDays(sql: Sql, today: Day): Promise<Day[]> {
+  const rows = await sql.getAllAsync<{ day: Day }>(`SELECT day FROM care_entries ${UPCOMING_CONDITION} ORDER BY date`, [
+    today,
+  ]);
+  return rows.map((row) => row.day);
 }
 
 /** A later appointment takes over from one that began more than two hours before `now`. */

@@ -1,9 +1,8 @@
 import { MAX_NOTIFICATION_COUNT, NOTIFICATION_LIMIT_MESSAGE } from '@/constants/reminders';
-import { listUpcomingAppointments } from '../care/appointment-repository';
+import { listUpcomingAppointmentDays } from '../care/appointment-repository';
 import type { Sql } from '../database/database';
 import { deleteRecord, selectFirstRecord, selectRecords, upsertRecords, type Table } from '../database/table';
 import type { Day } from '../dates/days';
-import { getDay } from '../dates/local-time';
 import { RECORD_ERROR_KEY, validateRecord, ValidationError } from '../validation';
 import { countReservedNotifications, type ReminderSources } from './notification-plan';
 import { reminderSchema, type Reminder } from './reminder';
@@ -24,9 +23,7 @@ export function getReminder(sql: Sql, id: string): Promise<Reminder | null> {
 }
 
 export async function getReminderSources(sql: Sql, today: Day): Promise<ReminderSources> {
-  const reminders = await listReminders(sql);
-  const appointments = await listUpcomingAppointments(sql, today);
-  return { reminders, appointmentDays: appointments.map(({ date }) => getDay(date)) };
+  return { reminders: await listReminders(sql), appointmentDays: await listUpcomingAppointmentDays(sql, today) };
 }
 
 function sumReservedNotifications(reminders: readonly Reminder[]): number {
