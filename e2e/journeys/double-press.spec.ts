@@ -6,7 +6,7 @@ import { expect, launchApp, pressButton, test } from '../support/fixtures';
 async function pressInQuickSuccession(page: Page, first: Locator, second: Locator) {
   await first.click({ trial: true });
   // With the clock paused, a slow machine cannot outlast the double-press interval.
-  await page.clock.pauseAt((await page.evaluate(Date.now)) + 1000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
   await first.click();
   await second.click({ force: true });
   await page.clock.resume();

@@ -11,6 +11,7 @@ interface PortalProps {
 
 interface PortalState {
   portalsById: Record<string, PortalProps>;
+  removalCount: number;
   setPortal: (id: string, portal: PortalProps) => void;
   removePortal: (id: string) => void;
   dismissPortals: () => void;
@@ -18,8 +19,9 @@ interface PortalState {
 
 const usePortalStore = defineStore<PortalState>(() => (set, get) => ({
   portalsById: {},
+  removalCount: 0,
   setPortal: (id, portal) => set((state) => ({ portalsById: { ...state.portalsById, [id]: portal } })),
-  removePortal: (id) => set(({ portalsById: { [id]: removedPortal, ...portalsById } }) => ({ portalsById })),
+  removePortal: (id) => set(({ portalsById: { [id]: removedPortal, ...portalsById }, removalCount }) => ({ portalsById, removalCount: removalCount + 1 })),
   dismissPortals: () => Object.values(get().portalsById).forEach((portal) => portal.onDismiss()),
 }));
 
@@ -45,6 +47,8 @@ export function Portal(props: PortalProps): ReactNode {
 /** Hides everything under the topmost portal from screen readers. */
 export function PortalHost({ children }: { children: ReactNode }): ReactNode {
   const portals = Object.entries(usePortalStore((state) => state.portalsById));
+  // Grows by one whenever a portal opens or closes.
+  const changeCount = portals.length + 2 * usePortalStore((state) => state.removalCount);
   return (
     <>
       <View collapsable={false} aria-hidden={portals.length > 0} style={styles.screens}>
@@ -55,8 +59,7 @@ export function PortalHost({ children }: { children: ReactNode }): ReactNode {
           {portal.children}
         </View>
       ))}
-      {/* The key mounts it again whenever a portal opens or closes. */}
-      <DoublePressOverlay key={`overlay-${portals.map(([id]) => id).join()}`} />
+      {changeCount > 0 && <DoublePressOverlay key={changeCount} />}
     </>
   );
 }
