@@ -16,6 +16,13 @@ export function createFakeCatalogClient(
   network: FakeNetwork,
 ): FakeCatalogClient {
   const server = createOption('Catalog', ['working', 'slow', 'hangs', 'unreachable', '404', '500', 'malformed']);
+  // Node links a request to its abort signal weakly, so a request that is garbage-collected never aborts.
+  const delayedRequests = new Set<Request>();
+
+  async function delayRequest(request: Request, durationMs: number): Promise<void> {
+    delayedRequests.add(request);
+    await waitForDelay(durationMs, request.signal).finally(() => delayedRequests.delete(request));
+  }
 
   async function sendFaultyRequest(request: Request): Promise<Response> {
     network.assertOnline();
@@ -26,7 +33,7 @@ export function createFakeCatalogClient(
       const status = Number(state);
       return new Response(JSON.stringify({ status, message: describeFault(server) }), { status });
     }
-    if (state !== 'working') await waitForDelay(state === 'slow' ? SLOW_RESPONSE_MS : Infinity, request.signal);
+    if (state !== 'working') await delayRequest(request, state === 'slow' ? SLOW_RESPONSE_MS : Infinity);
     return sendRequest(request);
   }
 
