@@ -8,7 +8,7 @@ import { createThemedStyles } from '../ui/theme';
 import { FieldError } from './field-error';
 import { TextInput } from './text-input';
 
-/** A single-line field shows its counter only from this share of its limit. */
+/** From this share of the limit, the counter is below the input, since the top of a long text is off screen. */
 const COUNTER_THRESHOLD = 0.8;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
@@ -33,20 +33,21 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const characterCount = countCharacters(props.value);
-  const hasCounter = characterLimit !== undefined && (isTall || characterCount >= characterLimit * COUNTER_THRESHOLD);
+  const isNearLimit = characterLimit !== undefined && characterCount >= characterLimit * COUNTER_THRESHOLD;
+  const counter = characterLimit !== undefined && (
+    <Text variant="caption" color={characterCount > characterLimit ? 'danger' : 'textSecondary'} style={styles.counter}>
+      {formatInteger(characterCount)} / {formatInteger(characterLimit)}
+    </Text>
+  );
 
   return (
     <View style={styles.field}>
-      {(!isLabelHidden || hasCounter) && (
+      {!isLabelHidden && (
         <View style={styles.labelRow}>
           <Text variant="bodyStrong" aria-hidden style={styles.label}>
-            {isLabelHidden ? '' : label}
+            {label}
           </Text>
-          {hasCounter && (
-            <Text variant="caption" color={characterCount > characterLimit ? 'danger' : 'textSecondary'}>
-              {formatInteger(characterCount)} / {formatInteger(characterLimit)}
-            </Text>
-          )}
+          {isTall && !isNearLimit && counter}
         </View>
       )}
       <TextInput
@@ -55,6 +56,7 @@ export function TextField({
         style={[styles.input, isTall && styles.tall, error !== undefined && styles.invalid]}
         {...props}
       />
+      {isNearLimit && counter}
       <FieldError message={error} />
     </View>
   );
@@ -64,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
   field: { gap: SPACING.sm },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flex: 1 },
+  counter: { textAlign: 'right' },
   input: {
     minHeight: SIZES.touchTarget + SPACING.xs,
     paddingHorizontal: 14,

@@ -23,7 +23,7 @@ export const RoutineRow = memo(function RoutineRow({ item, isLocked, isReachable
   const { routine, media } = item;
   const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasLargeText && styles.rowWithoutThumbnail]}>
       <Touchable onPress={() => openRoutine(routine.id)} style={styles.link}>
         {!hasLargeText && <Thumbnail uri={media.thumbnailUri} style={styles.thumbnail} />}
         <View style={styles.texts}>
@@ -41,6 +41,7 @@ export const RoutineRow = memo(function RoutineRow({ item, isLocked, isReachable
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  rowWithoutThumbnail: { padding: SPACING.xs, paddingBottom: SPACING.md },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   thumbnail: { width: '33%', maxWidth: 96, borderRadius: RADII.field },
   action: { width: SIZES.touchTarget },

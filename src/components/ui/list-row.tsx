@@ -20,14 +20,15 @@ interface ListRowProps {
   isDestructive?: boolean;
   /** Makes the whole row a button with a chevron. */
   onPress?: () => void;
-  /** A control at the end of a row that has no `onPress`. With large text, it goes below. */
+  /** A control at the end of a row that has no `onPress`. */
   control?: ReactNode;
   /** More lines under the subtitle. */
   children?: ReactNode;
 }
 
-function TrailingControl({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useHasLargeText() && styles.controlLine}>{children}</View>;
+/** With large text, it takes a line of its own. */
+function TrailingSlot({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useHasLargeText() && styles.ownLine}>{children}</View>;
 }
 
 export function ListRow({
@@ -58,8 +59,12 @@ export function ListRow({
           )}
           {children}
         </View>
-        {value !== undefined && <Text variant="secondary">{value}</Text>}
-        {control && <TrailingControl>{control}</TrailingControl>}
+        {value !== undefined && (
+          <TrailingSlot>
+            <Text variant="secondary">{value}</Text>
+          </TrailingSlot>
+        )}
+        {control && <TrailingSlot>{control}</TrailingSlot>}
       </View>
     </>
   );
@@ -91,5 +96,5 @@ const styles = StyleSheet.create({
   texts: { flexGrow: 1, flexShrink: 1 },
   // A long subtitle wraps beside the control instead of pushing it to the next line.
   textsWithSubtitle: { flexBasis: '45%' },
-  controlLine: { width: '100%', alignItems: 'flex-start', marginTop: SPACING.xs },
+  ownLine: { width: '100%', alignItems: 'flex-start' },
 });
