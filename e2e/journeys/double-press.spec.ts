@@ -22,19 +22,20 @@ test('a double press does not skip the last onboarding step', async ({ page }) =
   await page.getByRole('radio', { name: 'Suspected' }).click();
 
   await pressInQuickSuccession(page, getButton(page, 'Continue'), getButton(page, 'Not now'));
-  await page.reload();
+  await pressButton(page, 'Restore from a backup');
+  await pressButton(page, 'Close');
 
-  await expect(page.getByText('Where are you with lipedema?')).toBeVisible();
+  await expect(page.getByText('Two last things')).toBeVisible();
 });
 
-test('a double press does not rate a symptom in the editor that it opens', async ({ page }) => {
+test('a double press does not choose a value in the editor that it opens', async ({ page }) => {
   await launchApp(page);
-  const slider = page.getByRole('slider', { name: 'Swelling' });
+  const intensity = page.getByRole('radio', { name: 'Intensity 3 of 5' });
 
-  await pressInQuickSuccession(page, getButton(page, 'Start'), slider);
-  await pressButton(page, 'Save check-in');
+  await pressInQuickSuccession(page, getButton(page, 'I’m having a flare'), intensity);
+  await pressButton(page, 'Save flare');
 
-  await expect(page.getByText('Rate or add at least one thing first.')).toBeVisible();
+  await expect(page.getByText('Choose how intense it is.')).toBeVisible();
 });
 
 test('a double press does not confirm a deletion', async ({ page }) => {
