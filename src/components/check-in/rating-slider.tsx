@@ -7,6 +7,7 @@ import type { Rating } from '@/constants/vocabulary';
 import { useServices } from '@/store/services';
 import { ScaleLabels } from '../form/scale-labels';
 import { useField } from '../form/use-field';
+import { Deferred } from '../ui/deferred';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
@@ -74,7 +75,9 @@ export function RatingSlider({ name, label, minLabel = 'None', maxLabel = 'Worst
         style={styles.slider}
       >
         <RatingTrack value={value} />
-        <SliderTouchLayer testID={`slider-${label}`} value={value} onChange={changeValue} />
+        <Deferred>
+          <SliderTouchLayer testID={`slider-${label}`} value={value} onChange={changeValue} />
+        </Deferred>
       </View>
       <ScaleLabels minLabel={minLabel} maxLabel={maxLabel} />
     </View>

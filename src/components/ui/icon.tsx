@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ICON_STROKE_WIDTH, SIZES, type ColorName } from '@/constants/theme';
 import { useColors } from './theme';
 
@@ -15,9 +15,7 @@ interface IconProps {
 /** Icons are decorative: the control around one carries the label. */
 export function Icon({ source: Source, color = 'text', size = SIZES.icon }: IconProps): ReactNode {
   const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Source color={colors[color]} size={size} strokeWidth={ICON_STROKE_WIDTH} />
-    </View>
-  );
+  return <Source aria-hidden color={colors[color]} size={size} strokeWidth={ICON_STROKE_WIDTH} style={styles.icon} />;
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });
