@@ -4,6 +4,7 @@ import { getNextAppointment } from '@/data/care/appointment-repository';
 import { toCareDraft, toCareEntry, type CareDraft } from '@/data/care/care-draft';
 import { createCareEntry, type CareEntry } from '@/data/care/care-entry';
 import { deleteCareEntry, getCareEntry, saveCareEntry, sumCompressionHours } from '@/data/care/care-repository';
+import type { Sql } from '@/data/database/database';
 import type { Day } from '@/data/dates/days';
 import { getTime, joinDayAndTime, readClock, type Now } from '@/data/dates/local-time';
 import { daySchema } from '@/data/field-schemas';
@@ -13,13 +14,20 @@ import { mergeDraft } from '@/data/merge-draft';
 import { useCurrentHour } from './now';
 import { useDatabaseQuery, useDatabaseSnapshot } from './queries';
 import { useServices } from './services';
+import { useCachedTodayData } from './today';
 import { useWrite } from './writes';
 
 /** The route's parameters: `id` opens a stored entry, and the others prefill a new one. */
 export type CareParams = { id?: string; type?: string; day?: string; question?: string };
 
+interface EditedCare {
+  draft: CareDraft;
+  isStored: boolean;
+  garments: Garment[];
+}
+
 interface CareEditor {
-  query: UseQueryResult<{ draft: CareDraft; isStored: boolean; garments: Garment[] } | null>;
+  query: UseQueryResult<EditedCare | null>;
   save: (initialDraft: CareDraft, editedDraft: CareDraft) => Promise<unknown>;
   remove: (id: string) => Promise<void>;
 }
@@ -37,17 +45,29 @@ function prefillEntry(id: string, params: CareParams, garment: Garment | undefin
 export function useCareEditor(params: CareParams): CareEditor {
   const { clock, generateId } = useServices();
   const write = useWrite();
-  const query = useDatabaseSnapshot(['careEntry'], async (sql) => {
+  const getCachedTodayData = useCachedTodayData();
+
+  function createNewCare(garments: Garment[], now: Now): EditedCare {
+    return { draft: toCareDraft(prefillEntry(generateId(), params, garments[0], now)), isStored: false, garments };
+  }
+
+  async function loadCare(sql: Sql): Promise<EditedCare | null> {
     const now = readClock(clock);
     const garments = await listGarmentsInUse(sql, now.today);
-    const entry =
-      params.id === undefined
-        ? prefillEntry(generateId(), params, garments[0], now)
-        : await getCareEntry(sql, params.id);
-    return entry && { draft: toCareDraft(entry), isStored: params.id !== undefined, garments };
-  });
+    if (params.id === undefined) return createNewCare(garments, now);
+    const entry = await getCareEntry(sql, params.id);
+    return entry && { draft: toCareDraft(entry), isStored: true, garments };
+  }
+
+  function createCareFromCache(): EditedCare | undefined {
+    if (params.id !== undefined) return undefined;
+    const now = readClock(clock);
+    const todayData = getCachedTodayData(now);
+    return todayData && createNewCare(todayData.garments, now);
+  }
+
   return {
-    query,
+    query: useDatabaseSnapshot(['careEntry'], loadCare, createCareFromCache),
     save: (initialDraft, editedDraft) =>
       write(async (sql, now) => {
         const storedEntry = await getCareEntry(sql, editedDraft.id);

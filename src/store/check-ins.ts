@@ -6,7 +6,8 @@ import {
   saveCheckIn,
   undoCheckIn,
 } from '@/data/check-ins/check-in-repository';
-import { EMPTY_CHECK_IN, toCheckInDraft, type CheckInDraft } from '@/data/check-ins/symptom-entry';
+import { EMPTY_CHECK_IN, toCheckInDraft, type CheckInDraft, type SymptomEntry } from '@/data/check-ins/symptom-entry';
+import type { Sql } from '@/data/database/database';
 import type { Day } from '@/data/dates/days';
 import { readClock } from '@/data/dates/local-time';
 import { daySchema } from '@/data/field-schemas';
@@ -15,6 +16,7 @@ import { useAction, type Action } from './actions';
 import { useDatabaseSnapshot } from './queries';
 import { useServices } from './services';
 import { useShowToast } from './toast';
+import { useCachedTodayData } from './today';
 import { useWrite } from './writes';
 
 interface EditedCheckIn {
@@ -29,19 +31,33 @@ interface CheckInEditor {
   remove: (id: string) => Promise<void>;
 }
 
+function toEditedCheckIn(day: Day, entry: SymptomEntry | null): EditedCheckIn {
+  return { day, storedId: entry?.id ?? null, draft: entry ? toCheckInDraft(entry) : EMPTY_CHECK_IN };
+}
+
 /** `requestedDay` comes from a link and defaults to today. */
 export function useCheckInEditor(requestedDay: string | undefined): CheckInEditor {
   const { clock, generateId } = useServices();
   const write = useWrite();
-  const query = useDatabaseSnapshot(['checkIn'], async (sql): Promise<EditedCheckIn | null> => {
+  const getCachedTodayData = useCachedTodayData();
+
+  async function loadCheckIn(sql: Sql): Promise<EditedCheckIn | null> {
     const { today } = readClock(clock);
     const day = requestedDay ?? today;
     const entry = await getCheckIn(sql, day);
-    if (entry) return { day, storedId: entry.id, draft: toCheckInDraft(entry) };
-    return daySchema.safeParse(day).success && day <= today ? { day, storedId: null, draft: EMPTY_CHECK_IN } : null;
-  });
+    const isEditable = entry !== null || (daySchema.safeParse(day).success && day <= today);
+    return isEditable ? toEditedCheckIn(day, entry) : null;
+  }
+
+  function getCachedCheckIn(): EditedCheckIn | undefined {
+    const now = readClock(clock);
+    if (requestedDay !== undefined && requestedDay !== now.today) return undefined;
+    const todayData = getCachedTodayData(now);
+    return todayData && toEditedCheckIn(now.today, todayData.checkIn);
+  }
+
   return {
-    query,
+    query: useDatabaseSnapshot(['checkIn'], loadCheckIn, getCachedCheckIn),
     save: ({ day, draft: initialDraft }, editedDraft) =>
       write(async (sql, now) => {
         const storedEntry = await getCheckIn(sql, day);

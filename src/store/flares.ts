@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { Sql } from '@/data/database/database';
 import type { Day } from '@/data/dates/days';
 import { readClock } from '@/data/dates/local-time';
 import { daySchema } from '@/data/field-schemas';
@@ -18,8 +19,13 @@ import { useWrite } from './writes';
  */
 export type FlareParams = { id?: string; day?: string; replaces?: string };
 
+interface EditedFlare {
+  draft: FlareDraft;
+  isStored: boolean;
+}
+
 interface FlareEditor {
-  query: UseQueryResult<{ draft: FlareDraft; isStored: boolean } | null>;
+  query: UseQueryResult<EditedFlare | null>;
   save: (draft: FlareDraft) => Promise<unknown>;
   remove: (id: string) => Promise<void>;
 }
@@ -28,16 +34,20 @@ export function useFlareEditor({ id, day, replaces }: FlareParams): FlareEditor 
   const { clock, generateId } = useServices();
   const write = useWrite();
   const revealFlare = useHistoryViewStore((state) => state.revealFlare);
-  const query = useDatabaseSnapshot(['flare'], async (sql) => {
-    if (id === undefined) {
-      const startDate = daySchema.safeParse(day).data ?? readClock(clock).today;
-      return { draft: createFlareDraft(generateId(), startDate), isStored: false };
-    }
+
+  function createNewFlare(): EditedFlare {
+    const startDate = daySchema.safeParse(day).data ?? readClock(clock).today;
+    return { draft: createFlareDraft(generateId(), startDate), isStored: false };
+  }
+
+  async function loadFlare(sql: Sql): Promise<EditedFlare | null> {
+    if (id === undefined) return createNewFlare();
     const flare = await getFlare(sql, id);
     return flare && { draft: toFlareDraft(flare), isStored: true };
-  });
+  }
+
   return {
-    query,
+    query: useDatabaseSnapshot(['flare'], loadFlare, id === undefined ? createNewFlare : undefined),
     async save(draft) {
       const flare = await write(async (sql, now) => {
         if (replaces !== undefined) await endActiveFlare(sql, replaces, now);

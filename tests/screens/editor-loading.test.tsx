@@ -1,0 +1,62 @@
+import { act, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { launchApp, settleApp } from '@dev/testing/launch-app';
+import { buildCheckIn, buildGarment, TOMORROW, YESTERDAY } from '@dev/testing/records';
+import { failReads, pressButton } from '@dev/testing/user-actions';
+
+function getPainText() {
+  return screen.getByLabelText('Pain').props['aria-valuetext'];
+}
+
+test('today’s check-in opens from the data of Today, without a read', async () => {
+  const { services } = await launchApp({ records: { symptomEntries: [buildCheckIn({ pain: 6 })] } });
+  await failReads(services);
+
+  await pressButton('Edit check-in');
+
+  expect(getPainText()).toBe('6 of 10');
+});
+
+test('new care opens with the garment that Today has loaded, without a read', async () => {
+  const { services } = await launchApp({ records: { garments: [buildGarment({ name: 'Sleeves' })] } });
+  await failReads(services);
+
+  await pressButton('More care');
+
+  expect(screen.getByRole('button', { name: 'Garment, Sleeves' })).toBeOnTheScreen();
+});
+
+test('the check-in of another day does not take the values of today', async () => {
+  const symptomEntries = [buildCheckIn({ pain: 6 }), buildCheckIn({ date: YESTERDAY, pain: 2 })];
+  await launchApp({ records: { symptomEntries } });
+
+  await pressButton(/^Monday,? 11 January/);
+
+  expect(getPainText()).toBe('2 of 10');
+});
+
+test('a check-in opened after midnight, before Today has updated, starts empty', async () => {
+  const { services } = await launchApp({ records: { symptomEntries: [buildCheckIn({ pain: 6 })] } });
+  services.clock.setLocalTime(`${TOMORROW}T00:00`);
+
+  act(() => router.navigate('/check-in'));
+  await settleApp();
+
+  expect(getPainText()).toBe('Not rated');
+});
+
+test('a check-in opened after Today failed to reload shows the last save', async () => {
+  const { services } = await launchApp({ records: { symptomEntries: [buildCheckIn({ date: YESTERDAY, pain: 2 })] } });
+  const connection = await services.databaseStorage.openConnection();
+  const getAllAsync = connection.getAllAsync;
+  jest
+    .spyOn(connection, 'getAllAsync')
+    .mockImplementation((source, parameters) =>
+      source.includes('wear_timer') ? Promise.reject(new Error('disk I/O error')) : getAllAsync(source, parameters),
+    );
+  await pressButton('Same as yesterday');
+
+  await pressButton('Start');
+
+  expect(getPainText()).toBe('2 of 10');
+});
