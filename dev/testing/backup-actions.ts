@@ -1,6 +1,7 @@
 import { createFakePickedFile } from '../stand-ins/fake-file-storage';
+import { FOUR_MONTHS_JSON } from './backups';
 import type { FakeServices } from './fake-services';
-import { pressButton, typeText } from './user-actions';
+import { pressButton, pressControl, typeText } from './user-actions';
 
 /** From Settings, goes as far as the question whether the file was saved. Returns the shared text. */
 export async function shareExport({ fileStorage, shareSheet }: FakeServices) {
@@ -21,4 +22,14 @@ export async function deleteAllData() {
   await pressButton('Delete all data');
   await typeText('Type DELETE to confirm', 'DELETE');
   await pressButton('Delete everything');
+}
+
+/** From the recovery screen, restores the four-month backup and completes the onboarding that follows. */
+export async function restoreAndOnboard(services: FakeServices) {
+  await chooseBackup(services, FOUR_MONTHS_JSON);
+  await pressButton('Restore');
+  await pressButton('I understand');
+  await pressControl('radio', 'Suspected');
+  await pressButton('Continue');
+  await pressButton('Not now');
 }

@@ -20,6 +20,7 @@ test('a corrupt database', async ({ page }) => {
   await pressButton(page, 'Garments');
   await captureScreen(page, 'corrupt-screen');
   await pressButton(page, 'See your options');
+  await pressButton(page, 'Leave');
   await captureScreen(page, 'recovery-corrupt');
 });
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { isCorruptionError } from '@/data/database/errors';
 import { ValidationError } from '@/data/validation';
-import { useDatabaseStore } from './database';
+import { useOpenRecovery } from './recovery';
 import { useServices } from './services';
 import { useShowToast } from './toast';
 
@@ -23,7 +23,7 @@ export function useAction<Arguments extends unknown[]>(
 ): Action<Arguments> {
   const { crashReporter } = useServices();
   const showToast = useShowToast();
-  const openRecovery = useDatabaseStore((state) => state.openRecovery);
+  const openRecovery = useOpenRecovery();
   const [isPending, setIsPending] = useState(false);
   // State updates too late for a second press in the same frame.
   const isRunningRef = useRef(false);

@@ -14,7 +14,7 @@ import { mergeDraft } from '@/data/merge-draft';
 import { useCurrentHour } from './now';
 import { useDatabaseQuery, useDatabaseSnapshot } from './queries';
 import { useServices } from './services';
-import { useCachedTodayData } from './today';
+import { useGetCachedTodayData } from './today';
 import { useWrite } from './writes';
 
 /** The route's parameters: `id` opens a stored entry, and the others prefill a new one. */
@@ -45,7 +45,7 @@ function prefillEntry(id: string, params: CareParams, garment: Garment | undefin
 export function useCareEditor(params: CareParams): CareEditor {
   const { clock, generateId } = useServices();
   const write = useWrite();
-  const getCachedTodayData = useCachedTodayData();
+  const getCachedTodayData = useGetCachedTodayData();
 
   function createNewCare(garments: Garment[], now: Now): EditedCare {
     return { draft: toCareDraft(prefillEntry(generateId(), params, garments[0], now)), isStored: false, garments };

@@ -16,7 +16,7 @@ import { useAction, type Action } from './actions';
 import { useDatabaseSnapshot } from './queries';
 import { useServices } from './services';
 import { useShowToast } from './toast';
-import { useCachedTodayData } from './today';
+import { useGetCachedTodayData } from './today';
 import { useWrite } from './writes';
 
 interface EditedCheckIn {
@@ -39,7 +39,7 @@ function toEditedCheckIn(day: Day, entry: SymptomEntry | null): EditedCheckIn {
 export function useCheckInEditor(requestedDay: string | undefined): CheckInEditor {
   const { clock, generateId } = useServices();
   const write = useWrite();
-  const getCachedTodayData = useCachedTodayData();
+  const getCachedTodayData = useGetCachedTodayData();
 
   async function loadCheckIn(sql: Sql): Promise<EditedCheckIn | null> {
     const { today } = readClock(clock);

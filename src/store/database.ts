@@ -16,7 +16,7 @@ interface DatabaseState {
   replacementCount: number;
   connectDatabase: () => Promise<void>;
   /** Shows the recovery screen for a corrupt database. `connectDatabase` returns to the app. */
-  openRecovery: () => void;
+  markDatabaseCorrupt: () => void;
   /** Archives the database file and continues with a new one, which `populate` fills in one transaction. */
   replaceDatabase: (populate: SqlTask<unknown>) => Promise<void>;
 }
@@ -49,7 +49,7 @@ export const useDatabaseStore = defineStore<DatabaseState>((services) => (set, g
       set({ connection: { status: 'failed', reason } });
     }
   },
-  openRecovery: () => set({ connection: { status: 'failed', reason: 'corrupt' } }),
+  markDatabaseCorrupt: () => set({ connection: { status: 'failed', reason: 'corrupt' } }),
   async replaceDatabase(populate) {
     await services.databaseStorage.replaceDatabase(async (sql) => {
       await (await openDatabase(sql)).write(populate);

@@ -27,30 +27,31 @@ export function useDatabaseQuery<Result>(key: QueryKey, task: SqlTask<Result>): 
   });
 }
 
-/** Returns a function that gives the result of the database query `key`, unless it is missing or a write has outdated it. */
-export function useCachedResult<Result>(): (key: QueryKey) => Result | undefined {
+/** Returns a function that gives the result of the database query `key`, unless it is missing or a write outdates it. */
+export function useGetCachedResult<Result>(): (key: QueryKey) => Result | undefined {
+  const database = useDatabase();
   const queryClient = useQueryClient();
   return (key) => {
     const state = queryClient.getQueryState<Result>([DATABASE_QUERY_SCOPE, ...key]);
-    return state?.isInvalidated ? undefined : state?.data;
+    return state?.isInvalidated || database.hasPendingWrite() ? undefined : state?.data;
   };
 }
 
 /**
  * Runs `task` once per mount, for an editor's initial values. Neither later writes nor new route parameters change
- * the result. If `getKnownResult` returns one, `task` does not run, and the editor's first frame has its content.
+ * the result. If `getInitialData` returns one, `task` does not run, and the editor's first frame has its content.
  */
 export function useDatabaseSnapshot<Result>(
   key: QueryKey,
   task: SqlTask<Result>,
-  getKnownResult?: () => Result | undefined,
+  getInitialData?: () => Result | undefined,
 ): UseQueryResult<Result> {
   const database = useDatabase();
   const mountId = useId();
   const options = {
     queryKey: ['snapshot', mountId, ...key],
     queryFn: () => database.read(task),
-    initialData: getKnownResult,
+    initialData: getInitialData,
     gcTime: 0,
     meta: { reportsErrors: true },
   };

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createFakePickedFile } from '@dev/stand-ins/fake-file-storage';
 import { openSqlJsConnection } from '@dev/stand-ins/sql-js-connection';
 import { readAllData } from '@dev/testing/backups';
+import { exportWithCorruptTable } from '@dev/testing/corruption';
 import { NOW, openTestDatabase, TODAY } from '@dev/testing/records';
 import { needsExportSuggestion } from '@/data/backup/changed-days';
 import { readBackup } from '@/data/backup/read-backup';
@@ -12,10 +13,11 @@ import { getSettings } from '@/data/settings/settings-repository';
 
 /** The export of the database, which has 45 days of entries. */
 const BACKUP_JSON = readFileSync('tests/fixtures/version-1.backup.json', 'utf8');
+const DATABASE_PATH = 'tests/fixtures/version-1.db';
 
 /** Runs `statement` on the version 1 database, then migrates it. */
 async function openVersion1Database(statement = '') {
-  const connection = await openSqlJsConnection(readFileSync('tests/fixtures/version-1.db'));
+  const connection = await openSqlJsConnection(readFileSync(DATABASE_PATH));
   await connection.execAsync(statement);
   return openDatabase(connection);
 }
@@ -46,6 +48,17 @@ test.each([
 
   expect(await database.read((sql) => needsExportSuggestion(sql, TODAY))).toBe(expected);
 });
+
+test.each(['symptom_entries', 'flares', 'care_entries'])(
+  'a version 1 database opens with a corrupt %s table',
+  async (tableName) => {
+    const bytes = await exportWithCorruptTable(await openSqlJsConnection(readFileSync(DATABASE_PATH)), tableName);
+
+    const database = await openDatabase(await openSqlJsConnection(bytes));
+
+    expect(await database.read(getSettings)).toMatchObject({ status: 'suspected' });
+  },
+);
 
 test('a version 1 backup restores with all of its records', async () => {
   const database = await openTestDatabase();

@@ -1,6 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
-import { launchApp, settleApp } from '@dev/testing/launch-app';
+import { waitForDelay } from '@dev/stand-ins/delay';
+import { advanceTimers, launchApp, settleApp } from '@dev/testing/launch-app';
 import { buildCheckIn, buildGarment, TOMORROW, YESTERDAY } from '@dev/testing/records';
 import { failReads, pressButton } from '@dev/testing/user-actions';
 
@@ -57,6 +58,19 @@ test('a check-in opened after Today failed to reload shows the last save', async
   await pressButton('Same as yesterday');
 
   await pressButton('Start');
+
+  expect(getPainText()).toBe('2 of 10');
+});
+
+test('a check-in opened during a write waits for its result', async () => {
+  const { services } = await launchApp({ records: { symptomEntries: [buildCheckIn({ date: YESTERDAY, pain: 2 })] } });
+  const connection = await services.databaseStorage.openConnection();
+  const execAsync = connection.execAsync;
+  jest.spyOn(connection, 'execAsync').mockImplementation((source) => waitForDelay(100).then(() => execAsync(source)));
+  await pressButton('Same as yesterday');
+
+  await pressButton('Start');
+  await advanceTimers(200);
 
   expect(getPainText()).toBe('2 of 10');
 });

@@ -11,7 +11,8 @@ interface PortalProps {
 
 interface PortalState {
   portalsById: Record<string, PortalProps>;
-  removalCount: number;
+  /** How many times a portal has opened or closed. */
+  changeCount: number;
   setPortal: (id: string, portal: PortalProps) => void;
   removePortal: (id: string) => void;
   dismissPortals: () => void;
@@ -19,9 +20,17 @@ interface PortalState {
 
 const usePortalStore = defineStore<PortalState>(() => (set, get) => ({
   portalsById: {},
-  removalCount: 0,
-  setPortal: (id, portal) => set((state) => ({ portalsById: { ...state.portalsById, [id]: portal } })),
-  removePortal: (id) => set(({ portalsById: { [id]: removedPortal, ...portalsById }, removalCount }) => ({ portalsById, removalCount: removalCount + 1 })),
+  changeCount: 0,
+  setPortal: (id, portal) =>
+    set(({ portalsById, changeCount }) => ({
+      portalsById: { ...portalsById, [id]: portal },
+      changeCount: id in portalsById ? changeCount : changeCount + 1,
+    })),
+  removePortal: (id) =>
+    set(({ portalsById: { [id]: removedPortal, ...portalsById }, changeCount }) => ({
+      portalsById,
+      changeCount: changeCount + 1,
+    })),
   dismissPortals: () => Object.values(get().portalsById).forEach((portal) => portal.onDismiss()),
 }));
 
@@ -47,8 +56,7 @@ export function Portal(props: PortalProps): ReactNode {
 /** Hides everything under the topmost portal from screen readers. */
 export function PortalHost({ children }: { children: ReactNode }): ReactNode {
   const portals = Object.entries(usePortalStore((state) => state.portalsById));
-  // Grows by one whenever a portal opens or closes.
-  const changeCount = portals.length + 2 * usePortalStore((state) => state.removalCount);
+  const changeCount = usePortalStore((state) => state.changeCount);
   return (
     <>
       <View collapsable={false} aria-hidden={portals.length > 0} style={styles.screens}>

@@ -80,6 +80,6 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
+  message: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.md },
   button: { minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
 }));

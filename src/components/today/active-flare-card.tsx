@@ -92,6 +92,6 @@ export function ActiveFlareCard({ flare }: { flare: Flare }): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingBottom: SPACING.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  texts: { flexGrow: 1, flexBasis: 110, minHeight: SIZES.touchTarget, justifyContent: 'center' },
   footer: { alignItems: 'flex-start', borderTopWidth: 1, borderTopColor: `${colors.flare}33` },
 }));

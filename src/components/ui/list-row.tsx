@@ -26,9 +26,9 @@ interface ListRowProps {
   children?: ReactNode;
 }
 
-/** With large text, it takes a line of its own. */
+/** With large text, `children` go below the row's title. */
 function TrailingSlot({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useHasLargeText() && styles.ownLine}>{children}</View>;
+  return <View style={useHasLargeText() && styles.fullWidth}>{children}</View>;
 }
 
 export function ListRow({
@@ -93,8 +93,9 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink` too, Yoga would give the only flexible child a basis of 0, and the row would never wrap.
+  texts: { flexGrow: 1, maxWidth: '100%' },
   // A long subtitle wraps beside the control instead of pushing it to the next line.
   textsWithSubtitle: { flexBasis: '45%' },
-  ownLine: { width: '100%', alignItems: 'flex-start' },
+  fullWidth: { width: '100%', alignItems: 'flex-start' },
 });

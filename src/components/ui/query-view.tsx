@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { isCorruptionError } from '@/data/database/errors';
-import { useDatabaseStore } from '@/store/database';
+import { useOpenRecovery } from '@/store/recovery';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 import { useColors } from './theme';
@@ -25,11 +25,11 @@ export function LoadingState(): ReactNode {
 }
 
 export function LoadErrorState({ error, onRetry }: { error?: unknown; onRetry: () => void }): ReactNode {
-  const openRecovery = useDatabaseStore((state) => state.openRecovery);
+  const openRecovery = useOpenRecovery();
   if (isCorruptionError(error)) {
     return (
       <EmptyState title="This didn’t load" message="Some of Lulltide’s storage on this phone is damaged.">
-        <Button label="See your options" onPress={openRecovery} />
+        <Button label="See your options" onPress={() => void openRecovery()} />
       </EmptyState>
     );
   }

@@ -32,3 +32,10 @@ test.each([
 
   expect(toCareEntry(draft, storedEntry)).toEqual({ ...storedEntry, note: 'Edited' });
 });
+
+test('a question typed while a stored entry was shown as an appointment is refused', () => {
+  const storedEntry = buildCareEntry({ type: 'physio' });
+  const draft = { ...toCareDraft(storedEntry), questions: ['Why?'] };
+
+  expect(() => toCareEntry(draft, storedEntry)).toThrow('Only an appointment keeps questions');
+});

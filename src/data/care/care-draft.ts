@@ -42,7 +42,11 @@ export function toCareEntry(draft: CareDraft, storedEntry: CareEntry | null): Ca
   const date = joinDayAndTime(draft.date, draft.time);
   const isTypeUnchanged = storedEntry?.type === type;
   const questions = draft.questions.map((question) => question.trim()).filter(Boolean);
-  if (type !== 'appointment' && !isTypeUnchanged && questions.length > 0) {
+  const storedQuestions = isTypeUnchanged ? storedEntry.questions : [];
+  if (
+    type !== 'appointment' &&
+    draft.questions.some((question) => question.trim() && !storedQuestions.includes(question))
+  ) {
     throw new ValidationError({
       type: 'Only an appointment keeps questions. Choose Appointment and remove them first.',
     });

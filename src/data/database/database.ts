@@ -17,6 +17,8 @@ export interface Database {
   read<Result>(task: SqlTask<Result>): Promise<Result>;
   /** Runs `task` in a transaction, which is rolled back if `task` throws. */
   write<Result>(task: SqlTask<Result>): Promise<Result>;
+  /** Whether a write is queued or running, and may outdate a result that was read earlier. */
+  hasPendingWrite(): boolean;
   /** Calls `listener` after each committed write. Returns the function that unsubscribes. */
   subscribeToWrites(listener: () => void): () => void;
 }
@@ -38,14 +40,17 @@ async function runTransaction<Result>(sql: Sql, task: SqlTask<Result>): Promise<
 export function createDatabase(sql: Sql): Database {
   const writeListeners = new Set<() => void>();
   const enqueueTask = createTaskQueue();
+  let pendingWriteCount = 0;
 
   return {
     read: (task) => enqueueTask(() => task(sql)),
     async write(task) {
-      const result = await enqueueTask(() => runTransaction(sql, task));
+      pendingWriteCount += 1;
+      const result = await enqueueTask(() => runTransaction(sql, task)).finally(() => (pendingWriteCount -= 1));
       writeListeners.forEach((listener) => listener());
       return result;
     },
+    hasPendingWrite: () => pendingWriteCount > 0,
     subscribeToWrites(listener) {
       writeListeners.add(listener);
       return () => writeListeners.delete(listener);

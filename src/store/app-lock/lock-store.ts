@@ -42,6 +42,8 @@ export const useAppLockStore = defineStore<AppLockState>((services) => (set, get
     gracePeriodStartMs: null,
 
     async loadLock(database) {
+      // A database that fails after the first load says nothing new about the flag.
+      if (database === null && get().status !== 'loading') return;
       const isEnabled = await loadLockFlag(services, database);
       // A later load follows a retry or restore on the recovery screen, and locks only if it discovers the lock.
       if (isEnabled && get().isEnabled) return;
