@@ -35,7 +35,7 @@ export function RoutineVideo({ playback, thumbnailUri }: { playback: PlaybackSta
 
 const useStyles = createThemedStyles((colors) => ({
   container: { alignItems: 'center', marginHorizontal: -SPACING.xl },
-  viewport: { aspectRatio: VIDEO_ASPECT_RATIO, alignItems: 'center', justifyContent: 'center' },
+  viewport: { maxWidth: '100%', aspectRatio: VIDEO_ASPECT_RATIO, alignItems: 'center', justifyContent: 'center' },
   poster: { ...StyleSheet.absoluteFill, borderRadius: 0 },
   spinner: { padding: SPACING.md, borderRadius: RADII.full, backgroundColor: colors.surface },
 }));
