@@ -11,6 +11,7 @@ import { daySchema } from '@/data/field-schemas';
 import type { Garment } from '@/data/garments/garment';
 import { listGarmentsInUse } from '@/data/garments/garment-repository';
 import { mergeDraft } from '@/data/merge-draft';
+import { useListCachedDays } from './history';
 import { useCurrentHour } from './now';
 import { useDatabaseQuery, useDatabaseSnapshot } from './queries';
 import { useServices } from './services';
@@ -42,10 +43,15 @@ function prefillEntry(id: string, params: CareParams, garment: Garment | undefin
   };
 }
 
+function toEditedCare(entry: CareEntry, garments: Garment[]): EditedCare {
+  return { draft: toCareDraft(entry), isStored: true, garments };
+}
+
 export function useCareEditor(params: CareParams): CareEditor {
   const { clock, generateId } = useServices();
   const write = useWrite();
   const getCachedTodayData = useGetCachedTodayData();
+  const listCachedDays = useListCachedDays();
 
   function createNewCare(garments: Garment[], now: Now): EditedCare {
     return { draft: toCareDraft(prefillEntry(generateId(), params, garments[0], now)), isStored: false, garments };
@@ -56,18 +62,21 @@ export function useCareEditor(params: CareParams): CareEditor {
     const garments = await listGarmentsInUse(sql, now.today);
     if (params.id === undefined) return createNewCare(garments, now);
     const entry = await getCareEntry(sql, params.id);
-    return entry && { draft: toCareDraft(entry), isStored: true, garments };
+    return entry && toEditedCare(entry, garments);
   }
 
-  function createCareFromCache(): EditedCare | undefined {
-    if (params.id !== undefined) return undefined;
+  function getCachedCare(): EditedCare | undefined {
     const now = readClock(clock);
-    const todayData = getCachedTodayData(now);
-    return todayData && createNewCare(todayData.garments, now);
+    const garments = getCachedTodayData(now)?.garments;
+    if (params.id === undefined) return garments && createNewCare(garments, now);
+    const entry = listCachedDays()
+      .flatMap(({ careEntries }) => careEntries)
+      .find(({ id }) => id === params.id);
+    return entry && garments && toEditedCare(entry, garments);
   }
 
   return {
-    query: useDatabaseSnapshot(['careEntry'], loadCare, createCareFromCache),
+    query: useDatabaseSnapshot(['careEntry'], loadCare, getCachedCare),
     save: (initialDraft, editedDraft) =>
       write(async (sql, now) => {
         const storedEntry = await getCareEntry(sql, editedDraft.id);

@@ -13,6 +13,7 @@ import { readClock } from '@/data/dates/local-time';
 import { daySchema } from '@/data/field-schemas';
 import { mergeDraft } from '@/data/merge-draft';
 import { useAction, type Action } from './actions';
+import { useListCachedDays } from './history';
 import { useDatabaseSnapshot } from './queries';
 import { useServices } from './services';
 import { useShowToast } from './toast';
@@ -40,6 +41,7 @@ export function useCheckInEditor(requestedDay: string | undefined): CheckInEdito
   const { clock, generateId } = useServices();
   const write = useWrite();
   const getCachedTodayData = useGetCachedTodayData();
+  const listCachedDays = useListCachedDays();
 
   async function loadCheckIn(sql: Sql): Promise<EditedCheckIn | null> {
     const { today } = readClock(clock);
@@ -51,7 +53,12 @@ export function useCheckInEditor(requestedDay: string | undefined): CheckInEdito
 
   function getCachedCheckIn(): EditedCheckIn | undefined {
     const now = readClock(clock);
-    if (requestedDay !== undefined && requestedDay !== now.today) return undefined;
+    if (requestedDay !== undefined && requestedDay !== now.today) {
+      const entry = listCachedDays()
+        .flatMap(({ checkIns }) => checkIns)
+        .find(({ date }) => date === requestedDay);
+      return entry && toEditedCheckIn(requestedDay, entry);
+    }
     const todayData = getCachedTodayData(now);
     return todayData && toEditedCheckIn(now.today, todayData.checkIn);
   }

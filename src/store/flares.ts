@@ -7,6 +7,7 @@ import { getFlareRange, type Flare } from '@/data/flares/flare';
 import { createFlareDraft, toFlareDraft, toFlareInput, type FlareDraft } from '@/data/flares/flare-draft';
 import { deleteFlare, endActiveFlare, getFlare, saveFlare, setFlareEndDate } from '@/data/flares/flare-repository';
 import { useAction, type Action } from './actions';
+import { useListCachedDays } from './history';
 import { useHistoryViewStore } from './history-view';
 import { useDatabaseSnapshot } from './queries';
 import { useServices } from './services';
@@ -34,6 +35,7 @@ export function useFlareEditor({ id, day, replaces }: FlareParams): FlareEditor 
   const { clock, generateId } = useServices();
   const write = useWrite();
   const revealFlare = useHistoryViewStore((state) => state.revealFlare);
+  const listCachedDays = useListCachedDays();
 
   function createNewFlare(): EditedFlare {
     const startDate = daySchema.safeParse(day).data ?? readClock(clock).today;
@@ -46,8 +48,16 @@ export function useFlareEditor({ id, day, replaces }: FlareParams): FlareEditor 
     return flare && { draft: toFlareDraft(flare), isStored: true };
   }
 
+  function getCachedFlare(): EditedFlare | undefined {
+    if (id === undefined) return createNewFlare();
+    const flare = listCachedDays()
+      .flatMap(({ flares }) => flares)
+      .find((candidate) => candidate.id === id);
+    return flare && { draft: toFlareDraft(flare), isStored: true };
+  }
+
   return {
-    query: useDatabaseSnapshot(['flare'], loadFlare, id === undefined ? createNewFlare : undefined),
+    query: useDatabaseSnapshot(['flare'], loadFlare, getCachedFlare),
     async save(draft) {
       const flare = await write(async (sql, now) => {
         if (replaces !== undefined) await endActiveFlare(sql, replaces, now);

@@ -16,7 +16,7 @@ import {
 } from '@/data/history/history-repository';
 import { useDatabase } from './database';
 import { useToday } from './now';
-import { DATABASE_QUERY_SCOPE, useDatabaseQuery } from './queries';
+import { DATABASE_QUERY_SCOPE, useDatabaseQuery, useListCachedResults } from './queries';
 
 function joinPages({ pages }: { pages: HistoryPage[] }): HistoryDay[] {
   return pages.flatMap((page) => page.days);
@@ -48,4 +48,13 @@ export function useHistoryDays(request: HistoryPageRequest): UseInfiniteQueryRes
     placeholderData: keepPreviousData,
     meta: { reportsErrors: true },
   });
+}
+
+/** Returns a function that lists the days that History has loaded and no write outdates. A day can lack entries that a filter hides. */
+export function useListCachedDays(): () => HistoryDay[] {
+  const listCachedResults = useListCachedResults();
+  return () => [
+    ...listCachedResults<HistoryDay>(['historyDay']),
+    ...listCachedResults<{ pages: HistoryPage[] }>(['history']).flatMap(joinPages),
+  ];
 }

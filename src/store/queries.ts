@@ -27,13 +27,18 @@ export function useDatabaseQuery<Result>(key: QueryKey, task: SqlTask<Result>): 
   });
 }
 
-/** Returns a function that gives the result of the database query `key`, unless it is missing or a write outdates it. */
-export function useGetCachedResult<Result>(): (key: QueryKey) => Result | undefined {
+/** Returns a function that lists the results of the queries whose key starts with `key`, except those that a write outdates. */
+export function useListCachedResults(): <Result>(key: QueryKey) => Result[] {
   const database = useDatabase();
   const queryClient = useQueryClient();
-  return (key) => {
-    const state = queryClient.getQueryState<Result>([DATABASE_QUERY_SCOPE, ...key]);
-    return state?.isInvalidated || database.hasPendingWrite() ? undefined : state?.data;
+  return <Result>(key: QueryKey) => {
+    if (database.hasPendingWrite()) return [];
+    return queryClient
+      .getQueriesData<Result>({
+        queryKey: [DATABASE_QUERY_SCOPE, ...key],
+        predicate: ({ state }) => !state.isInvalidated,
+      })
+      .flatMap(([, result]) => (result === undefined ? [] : [result]));
   };
 }
 

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { getStartOfHour, type Now } from '@/data/dates/local-time';
 import { loadToday, type TodayData } from '@/data/today/load-today';
 import { useCurrentHour } from './now';
-import { useGetCachedResult, useDatabaseQuery } from './queries';
+import { useDatabaseQuery, useListCachedResults } from './queries';
 
 const QUERY_NAME = 'today';
 
@@ -13,6 +13,6 @@ export function useTodayData(): UseQueryResult<TodayData> {
 
 /** Returns a function that gives the data of Today at `now`, if that is loaded and current. */
 export function useGetCachedTodayData(): (now: Now) => TodayData | undefined {
-  const getCachedResult = useGetCachedResult<TodayData>();
-  return (now) => getCachedResult([QUERY_NAME, getStartOfHour(now.localDateTime)]);
+  const listCachedResults = useListCachedResults();
+  return (now) => listCachedResults<TodayData>([QUERY_NAME, getStartOfHour(now.localDateTime)])[0];
 }

@@ -2,8 +2,8 @@ import { act, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
 import { waitForDelay } from '@dev/stand-ins/delay';
 import { advanceTimers, launchApp, settleApp } from '@dev/testing/launch-app';
-import { buildCheckIn, buildGarment, TOMORROW, YESTERDAY } from '@dev/testing/records';
-import { failReads, pressButton } from '@dev/testing/user-actions';
+import { buildCareEntry, buildCheckIn, buildFlare, buildGarment, TOMORROW, YESTERDAY } from '@dev/testing/records';
+import { failReads, openTab, pressButton } from '@dev/testing/user-actions';
 
 function getPainText() {
   return screen.getByLabelText('Pain').props['aria-valuetext'];
@@ -25,6 +25,20 @@ test('new care opens with the garment that Today has loaded, without a read', as
   await pressButton('More care');
 
   expect(screen.getByRole('button', { name: 'Garment, Sleeves' })).toBeOnTheScreen();
+});
+
+test.each([
+  [/^Check-in/, { symptomEntries: [buildCheckIn({ date: YESTERDAY, note: 'Stored note' })] }],
+  [/^Flare/, { flares: [buildFlare({ note: 'Stored note' })] }],
+  [/^Elevation/, { careEntries: [buildCareEntry({ note: 'Stored note' })] }],
+])('the row %s opens from the data of History, without a read', async (rowName, records) => {
+  const { services } = await launchApp({ records });
+  await openTab('History');
+  await failReads(services);
+
+  await pressButton(rowName);
+
+  expect(screen.getByDisplayValue('Stored note')).toBeOnTheScreen();
 });
 
 test('the check-in of another day does not take the values of today', async () => {
