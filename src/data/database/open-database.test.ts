@@ -62,3 +62,11 @@ test('a file that is not a database is refused on every attempt, and never start
   await expect(openDatabase(connection)).rejects.toThrow('file is not a database');
   await expect(openDatabase(connection)).rejects.toThrow('file is not a database');
 });
+
+test('the journal, which holds deleted text, is limited to 0 bytes between transactions', async () => {
+  const database = await openDatabase(await openSqlJsConnection());
+
+  const rows = await database.read((sql) => sql.getAllAsync('PRAGMA journal_size_limit', []));
+
+  expect(rows).toEqual([{ journal_size_limit: 0 }]);
+});

@@ -14,24 +14,6 @@ function listColumns<Model extends { id: unknown }>(table: Table<Model>): string
   return table.columns.map((column) => `"${column}"`).join(', ');
 }
 
-/** `clauses` is the SQL that follows `FROM <table>`. Values belong in `parameters`. */
-export async function selectRecords<Model extends { id: unknown }>(
-  sql: Sql,
-  table: Table<Model>,
-  clauses = '',
-  parameters: SqlValue[] = [],
-): Promise<Model[]> {
-  const rows = await sql.getAllAsync<Record<string, unknown>>(
-    `SELECT ${listColumns(table)} FROM ${table.name} ${clauses}`,
-    parameters,
-  );
-  for (const row of rows) {
-    for (const column of table.jsonColumns ?? []) row[column] = JSON.parse(row[column] as string);
-    for (const column of table.booleanColumns ?? []) row[column] = row[column] === 1;
-  }
-  return rows as Model[];
-}
-
 /** Returns the SQL expression that gives `json_object` the value of `column`. */
 function toJsonValue<Model extends { id: unknown }>(table: Table<Model>, column: FieldName<Model>): string {
   if (table.jsonColumns?.includes(column)) return `json("${column}")`;
@@ -39,18 +21,31 @@ function toJsonValue<Model extends { id: unknown }>(table: Table<Model>, column:
   return `"${column}"`;
 }
 
-/** Returns the result of `selectRecords` as a JSON array, which SQLite writes off the JavaScript thread. */
+/**
+ * Returns the records as a JSON array, which SQLite writes off the JavaScript thread.
+ * `clauses` is the SQL that follows `FROM <table>`. Values belong in `parameters`.
+ */
 export async function selectRecordsAsJson<Model extends { id: unknown }>(
   sql: Sql,
   table: Table<Model>,
-  clauses: string,
+  clauses = '',
+  parameters: SqlValue[] = [],
 ): Promise<string> {
   const members = table.columns.map((column) => `'${column}', ${toJsonValue(table, column)}`).join(', ');
   const rows = await sql.getAllAsync<{ json: string }>(
     `SELECT json_object(${members}) AS json FROM ${table.name} ${clauses}`,
-    [],
+    parameters,
   );
   return `[${rows.map((row) => row.json).join(',')}]`;
+}
+
+export async function selectRecords<Model extends { id: unknown }>(
+  sql: Sql,
+  table: Table<Model>,
+  clauses = '',
+  parameters: SqlValue[] = [],
+): Promise<Model[]> {
+  return JSON.parse(await selectRecordsAsJson(sql, table, clauses, parameters));
 }
 
 export async function selectFirstRecord<Model extends { id: unknown }>(
