@@ -1,4 +1,4 @@
-/** The `version-1` fixtures were written by release 1.0.0, and must never be regenerated. */
+/** Release 1.0.0 wrote the `version-1` fixtures, and 1.1.0 migrated one to `version-2.db`. Never regenerate them. */
 import { readFileSync } from 'node:fs';
 import { createFakePickedFile } from '@dev/stand-ins/fake-file-storage';
 import { openSqlJsConnection } from '@dev/stand-ins/sql-js-connection';
@@ -11,23 +11,28 @@ import { restoreBackup } from '@/data/backup/restore-backup';
 import { openDatabase } from '@/data/database/open-database';
 import { getSettings } from '@/data/settings/settings-repository';
 
-/** The export of the database, which has 45 days of entries. */
+/** The export of either database, which has 45 days of entries. */
 const BACKUP_JSON = readFileSync('tests/fixtures/version-1.backup.json', 'utf8');
-const DATABASE_PATH = 'tests/fixtures/version-1.db';
+
+function openFixtureConnection(version: number) {
+  return openSqlJsConnection(readFileSync(`tests/fixtures/version-${version}.db`));
+}
 
 /** Runs `statement` on the version 1 database, then migrates it. */
-async function openVersion1Database(statement = '') {
-  const connection = await openSqlJsConnection(readFileSync(DATABASE_PATH));
+async function openVersion1Database(statement: string) {
+  const connection = await openFixtureConnection(1);
   await connection.execAsync(statement);
   return openDatabase(connection);
 }
 
-test('a version 1 database opens with all of its records', async () => {
-  expect(await readAllData(await openVersion1Database())).toEqual(JSON.parse(BACKUP_JSON));
+test.each([1, 2])('a version %i database opens with all of its records', async (version) => {
+  const database = await openDatabase(await openFixtureConnection(version));
+
+  expect(await readAllData(database)).toEqual(JSON.parse(BACKUP_JSON));
 });
 
-test('a version 1 database keeps its settings', async () => {
-  const database = await openVersion1Database();
+test.each([1, 2])('a version %i database keeps its settings', async (version) => {
+  const database = await openDatabase(await openFixtureConnection(version));
 
   expect(await database.read(getSettings)).toMatchObject({
     disclaimerAcceptedAt: '2026-11-29T08:00:00.000Z',
@@ -52,7 +57,7 @@ test.each([
 test.each(['symptom_entries', 'flares', 'care_entries'])(
   'a version 1 database opens with a corrupt %s table',
   async (tableName) => {
-    const bytes = await exportWithCorruptTable(await openSqlJsConnection(readFileSync(DATABASE_PATH)), tableName);
+    const bytes = await exportWithCorruptTable(await openFixtureConnection(1), tableName);
 
     const database = await openDatabase(await openSqlJsConnection(bytes));
 
