@@ -31,33 +31,34 @@ interface FlareEditor {
   remove: (id: string) => Promise<void>;
 }
 
+function toEditedFlare(flare: Flare): EditedFlare {
+  return { draft: toFlareDraft(flare), isStored: true };
+}
+
 export function useFlareEditor({ id, day, replaces }: FlareParams): FlareEditor {
   const { clock, generateId } = useServices();
   const write = useWrite();
   const revealFlare = useHistoryViewStore((state) => state.revealFlare);
   const listCachedDays = useListCachedDays();
 
-  function createNewFlare(): EditedFlare {
-    const startDate = daySchema.safeParse(day).data ?? readClock(clock).today;
-    return { draft: createFlareDraft(generateId(), startDate), isStored: false };
+  async function loadStoredFlare(sql: Sql): Promise<EditedFlare | null> {
+    const flare = id && (await getFlare(sql, id));
+    return flare ? toEditedFlare(flare) : null;
   }
 
-  async function loadFlare(sql: Sql): Promise<EditedFlare | null> {
-    if (id === undefined) return createNewFlare();
-    const flare = await getFlare(sql, id);
-    return flare && { draft: toFlareDraft(flare), isStored: true };
-  }
-
-  function getCachedFlare(): EditedFlare | undefined {
-    if (id === undefined) return createNewFlare();
+  function getNewOrCachedFlare(): EditedFlare | undefined {
+    if (id === undefined) {
+      const startDate = daySchema.safeParse(day).data ?? readClock(clock).today;
+      return { draft: createFlareDraft(generateId(), startDate), isStored: false };
+    }
     const flare = listCachedDays()
       .flatMap(({ flares }) => flares)
       .find((candidate) => candidate.id === id);
-    return flare && { draft: toFlareDraft(flare), isStored: true };
+    return flare && toEditedFlare(flare);
   }
 
   return {
-    query: useDatabaseSnapshot(['flare'], loadFlare, getCachedFlare),
+    query: useDatabaseSnapshot(['flare'], loadStoredFlare, getNewOrCachedFlare),
     async save(draft) {
       const flare = await write(async (sql, now) => {
         if (replaces !== undefined) await endActiveFlare(sql, replaces, now);

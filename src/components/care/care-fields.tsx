@@ -10,9 +10,9 @@ import { TimeRow } from '../form/date-time-rows';
 import { FieldError } from '../form/field-error';
 import { FormDateRow } from '../form/form-date-row';
 import { FormTextField, NoteCard } from '../form/form-text-field';
+import { TypeChips } from '../form/type-chips';
 import { useField } from '../form/use-field';
 import { ListCard } from '../ui/card';
-import { Chip, ChipGroup } from '../ui/chip';
 import { Deferred } from '../ui/deferred';
 import { CARE_TYPE_ICONS } from '../ui/entry-icons';
 import { CompressionFields } from './compression-fields';
@@ -50,20 +50,15 @@ export function CareFields({ entryId, garments }: { entryId: string; garments: G
   const noteCard = <NoteCard placeholder={type === 'note' ? 'Anything you’d like to remember' : 'Optional'} />;
   return (
     <>
-      <ChipGroup label="Type of care" role="radiogroup">
-        {TYPE_ORDER.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={CARE_TYPE_LABELS[option]}
-            icon={CARE_TYPE_ICONS[option]}
-            tone="care"
-            isOnBackground
-            isSelected={option === type}
-            onPress={() => setType(option)}
-          />
-        ))}
-      </ChipGroup>
+      <TypeChips
+        label="Type of care"
+        types={TYPE_ORDER}
+        labels={CARE_TYPE_LABELS}
+        icons={CARE_TYPE_ICONS}
+        tone="care"
+        value={type}
+        onChange={setType}
+      />
       <FieldError message={error} />
       {type === 'note' && noteCard}
       {type === 'compression' ? (

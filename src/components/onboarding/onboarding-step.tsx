@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '@/constants/theme';
-import { DoublePressOverlay } from '../ui/double-press-overlay';
+import { DoublePressOverlay } from '../ui/double-press';
 import { SunriseScrollView } from '../ui/sunrise-scroll-view';
 import { Text } from '../ui/text';
 import { createThemedStyles } from '../ui/theme';

@@ -1,7 +1,7 @@
 import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { defineStore } from '@/store/define-store';
-import { DoublePressOverlay } from '../ui/double-press-overlay';
+import { DoublePressOverlay } from '../ui/double-press';
 
 interface PortalProps {
   /** Asks the owner to unmount the portal. */

@@ -6,9 +6,9 @@ import type { Reminder } from '@/data/reminders/reminder';
 import { useDeleteReminder, useSaveReminder } from '@/store/reminders/reminders';
 import { TimeRow } from '../form/date-time-rows';
 import { Editor } from '../form/editor';
+import { TypeChips } from '../form/type-chips';
 import { useField } from '../form/use-field';
 import { Card, ListCard } from '../ui/card';
-import { Chip, ChipGroup } from '../ui/chip';
 import { SectionHeading } from '../ui/section-heading';
 import { Text } from '../ui/text';
 import { ToggleRow } from '../ui/toggle';
@@ -29,19 +29,14 @@ function ReminderFields({ isNew }: { isNew: boolean }): ReactNode {
   return (
     <>
       <SectionHeading>Remind me about</SectionHeading>
-      <ChipGroup label="Remind me about" role="radiogroup">
-        {REMINDER_TYPES.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={REMINDER_TYPE_LABELS[option]}
-            icon={REMINDER_TYPE_ICONS[option]}
-            isOnBackground
-            isSelected={option === type.value}
-            onPress={() => changeType(option)}
-          />
-        ))}
-      </ChipGroup>
+      <TypeChips
+        label="Remind me about"
+        types={REMINDER_TYPES}
+        labels={REMINDER_TYPE_LABELS}
+        icons={REMINDER_TYPE_ICONS}
+        value={type.value}
+        onChange={changeType}
+      />
       <ListCard>
         <TimeRow label="Time" value={time.value} onChange={time.setValue} error={time.error} />
         {!isNew && <ToggleRow label="Reminder on" isOn={enabled.value} onChange={enabled.setValue} />}

@@ -14,7 +14,7 @@ import { useRequirePlus } from '../subscription/use-require-plus';
 import type { ButtonVariant } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
 import { useColors } from '../ui/theme';
-import { useDoublePressGuard } from '../ui/use-double-press-guard';
+import { useDoublePressGuard } from '../ui/double-press';
 
 const RING_STROKE_WIDTH = 3;
 

@@ -20,7 +20,7 @@ import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
 import { useAnnouncement } from '../ui/use-announcement';
 import { useDisabledBackGesture } from '../ui/use-disabled-back-gesture';
-import { useDoublePressGuard } from '../ui/use-double-press-guard';
+import { useDoublePressGuard } from '../ui/double-press';
 import { PlayerControls } from './player-controls';
 import { RoutineVideo } from './routine-video';
 import { StepGuide } from './step-guide';

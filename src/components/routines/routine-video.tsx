@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import { VIDEO_ASPECT_RATIO } from '@/constants/routines';
 import { RADII, SPACING } from '@/constants/theme';
 import type { PlaybackState } from '@/store/routines/playback-store';
+import { useFontScale } from '../ui/font-scale';
 import { createThemedStyles, useColors } from '../ui/theme';
 import { Thumbnail } from './media-frame';
 
@@ -13,7 +14,8 @@ const MIN_VIDEO_HEIGHT = 160;
 export function RoutineVideo({ playback, thumbnailUri }: { playback: PlaybackState; thumbnailUri: string }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const maxWidth = Math.max(MIN_VIDEO_HEIGHT, height - RESERVED_HEIGHT * fontScale) * VIDEO_ASPECT_RATIO;
   const { player, status, isBuffering, isPaused } = playback;
   return (

@@ -7,7 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
-import { DoublePressOverlay } from './double-press-overlay';
+import { DoublePressOverlay } from './double-press';
 import { ScrollToErrorContext, useScrollToError } from './scroll-to-error';
 import { createThemedStyles } from './theme';
 

@@ -11,7 +11,7 @@ import { FieldError } from '../form/field-error';
 import { useValidatedAction } from '../form/use-validated-action';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
-import { useDoublePressGuard } from '../ui/use-double-press-guard';
+import { useDoublePressGuard } from '../ui/double-press';
 
 /** Shows each day's hours for adjustment, and saves on the tap that picks the comfort. */
 export function WearHoursForm({ days }: { days: ProposedWear[] }): ReactNode {

@@ -20,7 +20,9 @@ export async function previewRestore(sql: Sql, backup: Backup, timeZone: string)
 export async function restoreBackup(sql: Sql, backup: Backup, timeZone: string): Promise<RestorePlan> {
   const plan = await previewRestore(sql, backup, timeZone);
   for (const kind of RECORD_KINDS) await insertRecordsOfKind(sql, plan.additions, kind);
-  await updateSettings(sql, plan.preferences);
-  if (!plan.hasStoredEntries) await recordExport(sql, backup.exportedAt);
+  if (!plan.hasStoredEntries) {
+    await updateSettings(sql, plan.preferences);
+    await recordExport(sql, backup.exportedAt);
+  }
   return plan;
 }
