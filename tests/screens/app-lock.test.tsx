@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { DeviceEventEmitter, Keyboard } from 'react-native';
+import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import {
   launchUnlocked,
   launchWithAppLock,
@@ -8,9 +8,11 @@ import {
   queryLockScreen,
   querySettingsScreen,
 } from '@dev/testing/app-lock';
+import { shareExport } from '@dev/testing/backup-actions';
 import { createFakeServices } from '@dev/testing/fake-services';
-import { launchApp, settleApp } from '@dev/testing/launch-app';
+import { launchApp, settleApp, type LaunchedApp } from '@dev/testing/launch-app';
 import { pressButton, pressButtonTwice, setAppState } from '@dev/testing/user-actions';
+import { SYSTEM_UI_GRACE_PERIOD_MS } from '@/constants/app-lock';
 import { MINUTE_MS } from '@/constants/units';
 
 jest.mock('expo-splash-screen');
@@ -160,5 +162,28 @@ describe('leaving the app', () => {
     await setAppState(services, 'background');
 
     expect(querySettingsScreen()).toBeOnTheScreen();
+  });
+});
+
+describe('the file of a share sheet that was left open', () => {
+  async function countExportsOnReturn({ services }: LaunchedApp, durationMs: number) {
+    jest.spyOn(services.shareSheet, 'shareFile').mockReturnValue(new Promise(() => undefined));
+    await shareExport(services);
+    await leaveAndReturn(services, durationMs);
+    return services.fileStorage.exportedFiles.size;
+  }
+
+  test('is deleted when the app locks, on iOS only', async () => {
+    const exportCount = await countExportsOnReturn(await launchUnlocked(), SYSTEM_UI_GRACE_PERIOD_MS + 1);
+
+    expect(exportCount).toBe(Platform.OS === 'ios' ? 0 : 1);
+  });
+
+  test('is kept within the grace period', async () => {
+    expect(await countExportsOnReturn(await launchUnlocked(), SYSTEM_UI_GRACE_PERIOD_MS)).toBe(1);
+  });
+
+  test('is kept while app lock is off', async () => {
+    expect(await countExportsOnReturn(await launchApp({ url: '/settings' }), SYSTEM_UI_GRACE_PERIOD_MS + 1)).toBe(1);
   });
 });

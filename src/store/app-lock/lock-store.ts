@@ -1,8 +1,9 @@
-import type { AppStateStatus } from 'react-native';
+import { Platform, type AppStateStatus } from 'react-native';
 import type { AuthenticationResult } from '@/api/device/authenticator';
 import { SYSTEM_UI_GRACE_PERIOD_MS } from '@/constants/app-lock';
 import type { Database } from '@/data/database/database';
 import { defineStore } from '../define-store';
+import { runIndependentSteps } from '../independent-steps';
 import { loadLockFlag, writeLockFlag } from './lock-flag';
 
 interface AppLockState {
@@ -23,7 +24,7 @@ interface AppLockState {
 }
 
 export const useAppLockStore = defineStore<AppLockState>((services) => (set, get) => {
-  const { authenticator, clock, crashReporter } = services;
+  const { authenticator, clock, crashReporter, fileStorage } = services;
 
   function hasGracePeriodExpired(): boolean {
     const { gracePeriodStartMs } = get();
@@ -31,6 +32,12 @@ export const useAppLockStore = defineStore<AppLockState>((services) => (set, get
     const elapsedMs = clock.getNow().getTime() - gracePeriodStartMs;
     // A negative duration means that the phone's clock was set back.
     return elapsedMs < 0 || elapsedMs > SYSTEM_UI_GRACE_PERIOD_MS;
+  }
+
+  /** iOS keeps an open share sheet above the lock screen. Without its file, the sheet has nothing to send. */
+  function revokeSharedFile(): void {
+    if (Platform.OS !== 'ios' || !get().isEnabled) return;
+    void runIndependentSteps(crashReporter, [() => fileStorage.deleteExports()]);
   }
 
   return {
@@ -75,7 +82,10 @@ export const useAppLockStore = defineStore<AppLockState>((services) => (set, get
     handleAppState(appState, isSystemUiOpen) {
       const { gracePeriodStartMs, lockApp } = get();
       if (appState === 'active') {
-        if (hasGracePeriodExpired()) lockApp();
+        if (hasGracePeriodExpired()) {
+          lockApp();
+          if (isSystemUiOpen) revokeSharedFile();
+        }
         set({ isObscured: false, gracePeriodStartMs: null });
       } else if (appState === 'background') {
         set({ isObscured: true });
