@@ -13,7 +13,7 @@ import { readClock } from '@/data/dates/local-time';
 import { daySchema } from '@/data/field-schemas';
 import { mergeDraft } from '@/data/merge-draft';
 import { useAction, type Action } from './actions';
-import { useListCachedDays } from './history';
+import { useListCachedDays, useListCachedMarks } from './history';
 import { useDatabaseSnapshot } from './queries';
 import { useServices } from './services';
 import { useShowToast } from './toast';
@@ -42,6 +42,7 @@ export function useCheckInEditor(requestedDay: string | undefined): CheckInEdito
   const write = useWrite();
   const getCachedTodayData = useGetCachedTodayData();
   const listCachedDays = useListCachedDays();
+  const listCachedMarks = useListCachedMarks();
 
   async function loadCheckIn(sql: Sql): Promise<EditedCheckIn | null> {
     const { today } = readClock(clock);
@@ -53,14 +54,17 @@ export function useCheckInEditor(requestedDay: string | undefined): CheckInEdito
 
   function getCachedCheckIn(): EditedCheckIn | undefined {
     const now = readClock(clock);
-    if (requestedDay !== undefined && requestedDay !== now.today) {
-      const entry = listCachedDays()
-        .flatMap(({ checkIns }) => checkIns)
-        .find(({ date }) => date === requestedDay);
-      return entry && toEditedCheckIn(requestedDay, entry);
-    }
+    const day = requestedDay ?? now.today;
     const todayData = getCachedTodayData(now);
-    return todayData && toEditedCheckIn(now.today, todayData.checkIn);
+    if (day === now.today) return todayData && toEditedCheckIn(day, todayData.checkIn);
+
+    const dayMarks = [...(todayData?.week ?? []), ...listCachedMarks()].find((marks) => marks.day === day);
+    if (day < now.today && dayMarks && !dayMarks.hasCheckIn) return toEditedCheckIn(day, null);
+
+    const entry = listCachedDays()
+      .flatMap(({ checkIns }) => checkIns)
+      .find(({ date }) => date === day);
+    return entry && toEditedCheckIn(day, entry);
   }
 
   return {

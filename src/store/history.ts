@@ -58,3 +58,9 @@ export function useListCachedDays(): () => HistoryDay[] {
     ...listCachedResults<{ pages: HistoryPage[] }>(['history']).flatMap(joinPages),
   ];
 }
+
+/** Returns a function that lists the marks of the months that History has loaded and no write outdates. */
+export function useListCachedMarks(): () => DayMarks[] {
+  const listCachedResults = useListCachedResults();
+  return () => listCachedResults<DayMarks[]>(['monthMarks']).flat();
+}

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { waitForDelay } from '@dev/stand-ins/delay';
 import { advanceTimers, launchApp, settleApp } from '@dev/testing/launch-app';
 import { buildCareEntry, buildCheckIn, buildFlare, buildGarment, TOMORROW, YESTERDAY } from '@dev/testing/records';
-import { failReads, openTab, pressButton } from '@dev/testing/user-actions';
+import { failReads, openTab, pressButton, pressControl } from '@dev/testing/user-actions';
 
 function getPainText() {
   return screen.getByLabelText('Pain').props['aria-valuetext'];
@@ -39,6 +39,34 @@ test.each([
   await pressButton(rowName);
 
   expect(screen.getByDisplayValue('Stored note')).toBeOnTheScreen();
+});
+
+test('an empty day of the week strip opens without a read', async () => {
+  const { services } = await launchApp({ records: { symptomEntries: [buildCheckIn({ pain: 6 })] } });
+  await failReads(services);
+
+  await pressButton(/^Monday,? 11 January/);
+
+  expect(getPainText()).toBe('Not rated');
+});
+
+test('an empty day of the calendar opens without a read', async () => {
+  const { services } = await launchApp({ url: '/history' });
+  await pressControl('checkbox', / 4 January: nothing logged$/);
+  await failReads(services);
+
+  await pressButton('Add check-in');
+
+  expect(getPainText()).toBe('Not rated');
+});
+
+test('an empty future day of the calendar opens no editor', async () => {
+  await launchApp({ url: '/history' });
+
+  act(() => router.navigate(`/check-in?day=${TOMORROW}`));
+  await settleApp();
+
+  expect(screen.getByText('There’s nothing to edit here')).toBeOnTheScreen();
 });
 
 test('the check-in of another day does not take the values of today', async () => {
