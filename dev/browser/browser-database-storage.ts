@@ -1,7 +1,8 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { DatabaseStorage } from '@/api/device/database-storage';
 import type { Sql } from '@/data/database/database';
-import { CORRUPTION_ERROR_TEXT } from '@/data/database/errors';
+import { CORRUPTION_ERROR_TEXT, NewerDatabaseError } from '@/data/database/errors';
+import { MIGRATIONS } from '@/data/database/migrations';
 import { createOption, describeFault, type Option } from '../stand-ins/option';
 
 const FILE_NAME_KEY = 'databaseFileName';
@@ -9,7 +10,7 @@ const DEFAULT_FILE_NAME = 'lulltide.db';
 const ALTERNATE_FILE_NAME = 'lulltide-alternate.db';
 
 interface BrowserDatabaseStorage extends DatabaseStorage {
-  options: { state: Option<'working' | 'full' | 'unreadable' | 'corrupt'> };
+  options: { state: Option<'working' | 'full' | 'unreadable' | 'corrupt' | 'newer version'> };
 }
 
 /** The browser cannot rename a database, so the current file and the archived one swap between two names. */
@@ -20,7 +21,7 @@ function getFileNames(): { current: string; archived: string } {
 
 /** The browser build of expo-sqlite, with faults that the developer menu can turn on. */
 export function createBrowserDatabaseStorage(): BrowserDatabaseStorage {
-  const state = createOption('Database', ['working', 'full', 'unreadable', 'corrupt']);
+  const state = createOption('Database', ['working', 'full', 'unreadable', 'corrupt', 'newer version']);
   let currentConnection: SQLiteDatabase | null = null;
 
   function rejectWithFault(): Promise<never> {
@@ -32,6 +33,7 @@ export function createBrowserDatabaseStorage(): BrowserDatabaseStorage {
     excludeFromCloudBackup: () => undefined,
     hasDatabase: () => localStorage.getItem(FILE_NAME_KEY) !== null,
     async openConnection(): Promise<Sql> {
+      if (state.get() === 'newer version') throw new NewerDatabaseError(MIGRATIONS.length + 1, MIGRATIONS.length);
       const { current } = getFileNames();
       const connection = (currentConnection ??= await openDatabaseAsync(current));
       localStorage.setItem(FILE_NAME_KEY, current);

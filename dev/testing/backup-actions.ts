@@ -1,7 +1,7 @@
 import { createFakePickedFile } from '../stand-ins/fake-file-storage';
 import { FOUR_MONTHS_JSON } from './backups';
 import type { FakeServices } from './fake-services';
-import { pressButton, pressControl, typeText } from './user-actions';
+import { openLastOnboardingStep, pressButton, typeText } from './user-actions';
 
 /** From Settings, goes as far as the question whether the file was saved. Returns the shared text. */
 export async function shareExport({ fileStorage, shareSheet }: FakeServices) {
@@ -28,8 +28,6 @@ export async function deleteAllData() {
 export async function restoreAndOnboard(services: FakeServices) {
   await chooseBackup(services, FOUR_MONTHS_JSON);
   await pressButton('Restore');
-  await pressButton('I understand');
-  await pressControl('radio', 'Suspected');
-  await pressButton('Continue');
+  await openLastOnboardingStep();
   await pressButton('Not now');
 }

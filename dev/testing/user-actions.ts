@@ -64,6 +64,13 @@ export async function pickTime(services: FakeServices, label: string, time: stri
   await answerPicker(services, `${TODAY}T${time}`);
 }
 
+/** From the disclaimer, goes as far as the last step of onboarding. */
+export async function openLastOnboardingStep() {
+  await pressButton('I understand');
+  await pressControl('radio', 'Suspected');
+  await pressButton('Continue');
+}
+
 export async function setAppState({ appLifecycle }: FakeServices, state: AppStateStatus) {
   act(() => appLifecycle.emitState(state));
   await settleApp();

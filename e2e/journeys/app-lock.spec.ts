@@ -1,13 +1,4 @@
-import type { Page } from '@playwright/test';
-import { expect, launchApp, pressButton, setOptions, test } from '../support/fixtures';
-
-/** The browser build derives the app state from the document's visibility. */
-function setVisibility(page: Page, visibility: DocumentVisibilityState) {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibility);
-}
+import { expect, launchApp, pressButton, setOptions, setVisibility, test } from '../support/fixtures';
 
 test('app lock covers the app after leaving it, until the owner unlocks', async ({ page }) => {
   const lockSwitch = page.getByRole('switch', { name: 'App lock' });

@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 import { buildCheckIn, buildCompression, buildFlare, TODAY } from '@dev/testing/records';
 import { getRangeEndingOn, listDays } from '@/data/dates/days';
-import { expect, launchApp, pickDay, pressButton, test } from '../support/fixtures';
+import { expect, launchApp, pickDay, PLUS, pressButton, test } from '../support/fixtures';
 import { BLOCKED_CLOCK_SCRIPT, exportPdf } from '../support/report';
-
-const PLUS = { Subscription: 'active' };
 
 test.use({ expectedConsoleError: BLOCKED_CLOCK_SCRIPT });
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, launchApp, test } from '../support/fixtures';
+import { expect, launchApp, PLUS, test } from '../support/fixtures';
 
 const DRAG_STEP_COUNT = 10;
 
@@ -23,7 +23,7 @@ async function dragOnChart(page: Page, deltaX: number, deltaY: number) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await launchApp(page, { sample: 'four-months', path: '/trends', options: { Subscription: 'active' } });
+  await launchApp(page, { sample: 'four-months', path: '/trends', options: PLUS });
   await page.getByText(/of 30 days rated/).waitFor();
 });
 

@@ -68,6 +68,15 @@ test('other care', async ({ page }) => {
   await captureScreen(page, 'care-appointment');
 });
 
+test('the date and time sheets', async ({ page }) => {
+  await launchApp(page, { path: '/care?type=appointment' });
+  await pressButton(page, /^Date, /);
+  await captureScreen(page, 'date-sheet', { isFullLength: false });
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Time, /);
+  await captureScreen(page, 'time-sheet', { isFullLength: false });
+});
+
 test('a deleted entry', async ({ page }) => {
   await launchApp(page, { path: '/care?id=deleted' });
   await captureScreen(page, 'editor-missing-entry');

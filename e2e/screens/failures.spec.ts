@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/capture-screen';
-import { launchApp, pressButton, setOptions, test } from '../support/fixtures';
+import { launchApp, PLUS, pressButton, setOptions, test } from '../support/fixtures';
 
 test('an unreadable database', async ({ page }) => {
   await launchApp(page, { options: { Database: 'unreadable' } });
@@ -7,6 +7,12 @@ test('an unreadable database', async ({ page }) => {
   await captureScreen(page, 'recovery');
   await pressButton(page, 'Restore from a backup');
   await captureScreen(page, 'recovery-restore');
+});
+
+test('a database from a newer version', async ({ page }) => {
+  await launchApp(page, { options: { Database: 'newer version' } });
+  await page.getByText('Update the app to open them').waitFor();
+  await captureScreen(page, 'recovery-newer-version');
 });
 
 test('a corrupt database', async ({ page }) => {
@@ -20,6 +26,7 @@ test('a corrupt database', async ({ page }) => {
   await pressButton(page, 'Garments');
   await captureScreen(page, 'corrupt-screen');
   await pressButton(page, 'See your options');
+  await captureScreen(page, 'corrupt-leave-screen', { isFullLength: false });
   await pressButton(page, 'Leave');
   await captureScreen(page, 'recovery-corrupt');
 });
@@ -34,7 +41,7 @@ test.describe('with a render error', () => {
   test.use({ expectedConsoleError: /"Report preview" is set to "crashes"/ });
 
   test('the crash screen', async ({ page }) => {
-    await launchApp(page, { path: '/report', options: { Subscription: 'active', 'Report preview': 'crashes' } });
+    await launchApp(page, { path: '/report', options: { ...PLUS, 'Report preview': 'crashes' } });
     await pressButton(page, 'Preview');
     await page.getByText('Something went wrong').waitFor();
     await captureScreen(page, 'crash');

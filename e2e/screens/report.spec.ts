@@ -1,10 +1,8 @@
 import { captureScreen } from '../support/capture-screen';
-import { launchApp, pressButton, test } from '../support/fixtures';
+import { launchApp, PLUS, pressButton, test } from '../support/fixtures';
 import { BLOCKED_CLOCK_SCRIPT } from '../support/report';
 
 test.use({ expectedConsoleError: BLOCKED_CLOCK_SCRIPT });
-
-const PLUS = { Subscription: 'active' };
 
 test('report options and preview', async ({ page }) => {
   await launchApp(page, { sample: 'four-months', path: '/report', options: PLUS });

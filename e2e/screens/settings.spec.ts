@@ -1,8 +1,8 @@
 import { captureScreen } from '../support/capture-screen';
-import { launchApp, test } from '../support/fixtures';
+import { launchApp, PLUS, test } from '../support/fixtures';
 
 test('settings', async ({ page }) => {
-  await launchApp(page, { path: '/settings', sample: 'four-months', options: { Subscription: 'active' } });
+  await launchApp(page, { path: '/settings', sample: 'four-months', options: PLUS });
   await page.getByText('3 on').waitFor();
   await captureScreen(page, 'settings');
   for (const [name, screenName] of [

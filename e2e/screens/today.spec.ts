@@ -65,7 +65,10 @@ test('Today with the longest content', async ({ page }) => {
         buildGarment({ name: 'Sleeves', firstWornOn: '2026-05-20', replacementMonths: 12 }),
       ],
       careEntries: [
-        buildAppointment({ date: '2027-02-24T10:30', questions: [1, 2, 3, 4].map((n) => `${LONG_NAME} ${n}?`) }),
+        buildAppointment({
+          date: '2027-02-24T10:30',
+          questions: [1, 2, 3, 4].map((number) => `${LONG_NAME} ${number}?`),
+        }),
       ],
     },
   });

@@ -1,8 +1,6 @@
 import { buildCheckIn, buildFlare } from '@dev/testing/records';
 import { captureScreen } from '../support/capture-screen';
-import { launchApp, test } from '../support/fixtures';
-
-const PLUS = { Subscription: 'active' };
+import { launchApp, PLUS, test } from '../support/fixtures';
 
 function buildCheckIns(days: string[]) {
   return days.map((day, index) => buildCheckIn({ date: `2027-01-${day}`, pain: 3 + (index % 3) }));

@@ -6,6 +6,9 @@ import { overrideFontScale } from './large-text';
 /** Browser tests start on Tuesday 12 January 2027 at 09:41 in London. */
 const START_TIME = '2027-01-12T09:41:00Z';
 
+/** The options of a subscriber. */
+export const PLUS = { Subscription: 'active' };
+
 interface Scenario extends Partial<SampleRequest> {
   path?: string;
   options?: OptionValues;
@@ -26,6 +29,14 @@ export async function launchApp(page: Page, { time = START_TIME, path = '/', opt
 
 export function setOptions(page: Page, options: OptionValues) {
   return page.evaluate((values) => window.automation.setOptions(values), options);
+}
+
+/** The browser build derives the app state from the document's visibility. */
+export function setVisibility(page: Page, visibility: DocumentVisibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibility);
 }
 
 export function pressButton(page: Page, name: string | RegExp) {

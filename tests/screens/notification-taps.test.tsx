@@ -4,7 +4,7 @@ import { createFakeServices } from '@dev/testing/fake-services';
 import { launchApp, renderApp, settleApp, type LaunchedApp } from '@dev/testing/launch-app';
 import { buildAppointment, buildCheckIn, TODAY, TOMORROW, YESTERDAY } from '@dev/testing/records';
 import { listStoredCareEntries } from '@dev/testing/stored-entries';
-import { pressButton, pressControl, setRating, typeText } from '@dev/testing/user-actions';
+import { openLastOnboardingStep, pressButton, setRating, typeText } from '@dev/testing/user-actions';
 import type { ReminderType } from '@/constants/vocabulary';
 import { getCheckIn } from '@/data/check-ins/check-in-repository';
 
@@ -57,9 +57,7 @@ test('a compression tap opens Today from a screen above another tab', async () =
 
 test('a tap waits for onboarding', async () => {
   const app = await renderApp(createTappedServices('checkin'));
-  await pressButton('I understand');
-  await pressControl('radio', 'Suspected');
-  await pressButton('Continue');
+  await openLastOnboardingStep();
   expect(app.getPathname()).toBe('/onboarding');
   await pressButton('Not now');
   await settleApp();

@@ -1,14 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 import { createFakeServices } from '@dev/testing/fake-services';
 import { renderApp } from '@dev/testing/launch-app';
-import { pressButton, pressControl } from '@dev/testing/user-actions';
+import { openLastOnboardingStep, pressButton } from '@dev/testing/user-actions';
 import { getSettings } from '@/data/settings/settings-repository';
 
 async function openNotificationsStep(services = createFakeServices()) {
   const app = await renderApp(services);
-  await pressButton('I understand');
-  await pressControl('radio', 'Suspected');
-  await pressButton('Continue');
+  await openLastOnboardingStep();
   return app;
 }
 

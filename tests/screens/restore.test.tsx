@@ -15,7 +15,7 @@ import {
   NOW,
 } from '@dev/testing/records';
 import { buildWeeklyReminders } from '@dev/testing/reminders';
-import { failWrites, pressButton, pressButtonTwice, pressControl } from '@dev/testing/user-actions';
+import { failWrites, openLastOnboardingStep, pressButton, pressButtonTwice } from '@dev/testing/user-actions';
 import { createBackupJson } from '@/data/backup/create-backup';
 
 const RECORDS = {
@@ -157,12 +157,12 @@ describe('a file that cannot be read', () => {
 test('a failed restore is shown and can be tried again from the preview', async () => {
   const app = await launchSettings();
   await chooseBackup(app.services, FOUR_MONTHS_JSON);
-  const allowWrites = await failWrites(app.services);
+  const restoreWrites = await failWrites(app.services);
 
   await pressButton('Restore');
 
   expect(screen.getByText(/The restore didn’t finish, and nothing was changed/)).toBeOnTheScreen();
-  allowWrites();
+  restoreWrites();
   await pressButton('Restore');
   expect((await readStoredData(app)).symptomEntries).toHaveLength(100);
 });
@@ -190,9 +190,7 @@ test('reminders that need more than 64 notifications are restored, and the 12 th
 
 test('a backup can be restored during onboarding', async () => {
   const app = await renderApp(createFakeServices());
-  await pressButton('I understand');
-  await pressControl('radio', 'Suspected');
-  await pressButton('Continue');
+  await openLastOnboardingStep();
 
   await chooseBackup(app.services, FOUR_MONTHS_JSON);
   await pressButton('Restore');

@@ -51,6 +51,11 @@ test('a difference of 1 that floating point computes as just under 1 is shown', 
   expect(observations).toMatchObject([{ difference: expect.closeTo(1) }]);
 });
 
+test('a score of 3 that floating point computes as just under 3 is shown', () => {
+  // 1.5 / (√0.5 × √(1/4 + 1/4)) = 2.9999999999999996
+  expect(findHeatObservations([0, 2, 2, 2], repeatValue(4, 0))).toMatchObject([{ score: expect.closeTo(3) }]);
+});
+
 test('the minimum deviation keeps identical ratings from scoring infinitely', () => {
   expect(findHeatObservations(repeatValue(3, 5), repeatValue(8, 4))).toEqual([]);
 });
