@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { GarmentList } from '@/components/garments/garment-list';
 import { Button } from '@/components/ui/button';
+import { Deferred } from '@/components/ui/deferred';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
@@ -33,7 +34,9 @@ export default function GarmentsScreen(): ReactNode {
           ) : (
             <>
               <GarmentList title="In use" garments={garments.filter((garment) => !garment.retired)} />
-              <GarmentList title="Retired" garments={garments.filter((garment) => garment.retired)} />
+              <Deferred>
+                <GarmentList title="Retired" garments={garments.filter((garment) => garment.retired)} />
+              </Deferred>
             </>
           )
         }
