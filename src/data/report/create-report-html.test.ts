@@ -62,6 +62,17 @@ test.each([
   expect(extractRows(html)[1][0]).toBe(expected);
 });
 
+test('a flare lists each area with its side', async () => {
+  const areas = [
+    { area: 'calves', side: 'both' },
+    { area: 'ankles', side: 'left' },
+  ];
+
+  const html = await renderReport({ flares: [buildFlare({ areas })] }, { sections: ['flares'] });
+
+  expect(extractRows(html)[1][2]).toMatch(/^Calves\s\(both\), Ankles\s\(left\)$/);
+});
+
 test('the questions are those of the next appointment, then the others in the range, each once', async () => {
   const careEntries = [
     buildAppointment({ date: '2026-12-31T10:00', questions: ['Before the range?'] }),

@@ -63,7 +63,7 @@ function createLinePath(plot: Plot, values: readonly (number | null)[], curve: C
 function renderFlareBands({ trends }: ReportView, plot: Plot): Markup[] {
   return trends.flareSpans.map((span) => {
     const { x, width } = getSpanBounds(plot, span);
-    return markup`<rect class="flare" x="${x.toFixed(1)}" y="${plot.top}" width="${width.toFixed(1)}" height="${plot.height}" fill="${PRINT_COLORS.flareTint}"/>`;
+    return markup`<rect class="flare" x="${x.toFixed(1)}" y="${plot.top}" width="${width.toFixed(1)}" height="${plot.height}" rx="4" fill="${PRINT_COLORS.flareTint}"/>`;
   });
 }
 

@@ -1,7 +1,7 @@
-import { TRIGGER_LABELS } from '@/constants/labels';
+import { AREA_LABELS, TRIGGER_LABELS } from '@/constants/labels';
 import { MAX_LEVEL } from '@/constants/limits';
 import { getFlareRange, type Flare } from '../../flares/flare';
-import { describeAreas, describeTriggers } from '../../format/descriptions';
+import { describeTriggers } from '../../format/descriptions';
 import { listLoggedTriggers } from '../../trends/trends';
 import { renderEmptySection, renderSection, renderTable } from './elements';
 import { markup, type Markup } from './markup';
@@ -31,6 +31,11 @@ function renderFlareDates(view: ReportView, flare: Flare): Markup {
   return markup`${days}${remarks.map((remark) => remark && markup` <small>${remark}</small>`)}`;
 }
 
+/** Calves (both), Ankles (left). A no-break space keeps each side with its area. */
+function listAreas({ areas }: Flare): string {
+  return areas.map(({ area, side }) => `${AREA_LABELS[area]}\u00A0(${side})`).join(', ');
+}
+
 export function renderFlares(view: ReportView): Markup {
   const { flares } = view.trends;
   if (flares.length === 0) return renderEmptySection(FLARES_TITLE, 'flares');
@@ -39,7 +44,7 @@ export function renderFlares(view: ReportView): Markup {
     renderTable(flares, [
       { heading: 'Dates', kind: 'key', renderCell: (flare) => renderFlareDates(view, flare) },
       { heading: 'Intensity', renderCell: (flare) => `${flare.intensity} of ${MAX_LEVEL}` },
-      { heading: 'Areas', kind: 'text', renderCell: (flare) => describeAreas(flare.areas) || '–' },
+      { heading: 'Areas', kind: 'text', renderCell: (flare) => listAreas(flare) || '–' },
       {
         heading: 'Possible triggers',
         kind: 'text',

@@ -64,7 +64,8 @@ svg text { fill: ${textSecondary}; font-size: 10px; }
 .charts figure { display: inline-block; width: 50%; padding: 4px 14px 2px 0; vertical-align: top; }
 .areas { float: right; width: 124px; padding-top: 4px; }
 .areas figcaption { justify-content: center; }
-.areas svg { height: 220px; margin: 4px 0; }
+.areas svg { height: 220px; margin: 4px 0; overflow: visible; }
+.areas svg text { font-size: 17px; }
 .areas th, .areas td { padding: 1px 0; border: 0; font-size: 11px; }
 .symptoms::after { content: ''; display: block; clear: both; }
 @media screen {

@@ -36,11 +36,11 @@ function renderBodySide({ areaDayCounts, checkInCount }: Trends, side: 'left' | 
 function renderAreas(trends: Trends): Markup {
   const { cx, cy, rx, ry } = BODY_MAP.head;
   const { areaDayCounts } = trends;
-  return markup`<figure class="areas"><figcaption><b>Days marked, by area</b></figcaption>
+  return markup`<figure class="areas"><figcaption><b>Days by area</b></figcaption>
 <svg aria-hidden="true" viewBox="${BODY_MAP.viewBox}" fill="${PRINT_COLORS.surfaceMuted}">
 <g stroke="${PRINT_COLORS.border}"><ellipse cx="${cx}" cy="${cy}" rx="${rx}" ry="${ry}"/><path d="${BODY_MAP.torsoPath}"/>
 ${renderBodySide(trends, 'left')}<g transform="${BODY_MAP.mirrorTransform}">${renderBodySide(trends, 'right')}</g></g>
-<text x="16" y="370" style="font-size: 19px">Left</text><text x="140" y="370" style="font-size: 19px">Right</text></svg>
+<text x="52" y="370" text-anchor="end">Left</text><text x="148" y="370">Right</text></svg>
 ${renderTable(AREAS_TOP_TO_BOTTOM, [
   { heading: 'Area', renderCell: (area) => AREA_LABELS[area] },
   { heading: 'Left', kind: 'number', renderCell: (area) => areaDayCounts[area].left },
