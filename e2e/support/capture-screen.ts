@@ -30,7 +30,7 @@ async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .include('#root')
     .exclude('iframe')
-    .disableRules(['scrollable-region-focusable', 'aria-hidden-focus'])
+    .disableRules(['scrollable-region-focusable'])
     .analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -45,7 +45,7 @@ export function GarmentRow({ garments }: { garments: Garment[] }): ReactNode {
           <TextField
             label="Garment name"
             isLabelHidden={hasPicker}
-            placeholder="Such as flat-knit tights"
+            placeholder="Such as tights"
             characterLimit={MAX_SHORT_TEXT_LENGTH}
             value={name.value}
             onChangeText={name.setValue}

@@ -28,12 +28,7 @@ export function GarmentFields({ isStored }: { isStored: boolean }): ReactNode {
   return (
     <>
       <Card>
-        <FormTextField
-          name="name"
-          label="Name"
-          placeholder="Such as flat-knit tights"
-          characterLimit={MAX_SHORT_TEXT_LENGTH}
-        />
+        <FormTextField name="name" label="Name" placeholder="Such as tights" characterLimit={MAX_SHORT_TEXT_LENGTH} />
         <FormTextField
           name="compressionClass"
           label="Class on the label"
