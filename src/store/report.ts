@@ -12,7 +12,7 @@ import { useAction, type Action } from './actions';
 import { useCurrentHour, useToday } from './now';
 import { useDatabaseQuery, useDatabaseSnapshot } from './queries';
 import { useServices } from './services';
-import { useRunWithSystemUi } from './system-ui';
+import { useShareFile } from './sharing';
 import { rejectAfterTimeout } from './timeout';
 import { useWrite } from './writes';
 
@@ -71,14 +71,14 @@ export function useReportDocument(): UseQueryResult<ReportDocument | null> {
 }
 
 export function useExportReport(): Action<[document: ReportDocument]> {
-  const { locale, printer, shareSheet } = useServices();
-  const runWithSystemUi = useRunWithSystemUi();
+  const { locale, printer } = useServices();
+  const shareFile = useShareFile();
   return useAction(async ({ range, html }) => {
     const paper = getPaper(locale.regionCode);
     const uri = await rejectAfterTimeout(
       printer.printToPdf({ html, paper, fileName: getReportFileName(range) }),
       PRINT_TIMEOUT_MS,
     );
-    await runWithSystemUi(() => shareSheet.shareFile(uri, 'pdf'));
+    await shareFile(uri, 'pdf');
   }, 'The PDF wasn’t exported. Check that your phone has free space, then try again.');
 }

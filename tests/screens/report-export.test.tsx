@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { leaveAndReturn } from '@dev/testing/app-lock';
 import { createFakeServices } from '@dev/testing/fake-services';
 import { advanceTimers } from '@dev/testing/launch-app';
 import { extractHeadings, extractText } from '@dev/testing/report';
@@ -128,4 +129,33 @@ test('"Try again" shows the preview after it failed to load', async () => {
   await pressButton('Try again');
 
   expect(screen.getByTestId('html-preview')).toBeOnTheScreen();
+});
+
+describe('a print that ends after the app has locked', () => {
+  async function lockDuringPrint() {
+    const { services } = await launchReport({ settings: { appLock: true } });
+    services.authenticator.options.outcome.set('cancelled');
+    services.printer.options.printing.set('slow');
+    await pressButton('Preview');
+    await pressButton('Export to PDF');
+    await leaveAndReturn(services);
+    await advanceTimers(5000);
+    return services;
+  }
+
+  test('opens no share sheet above the lock screen', async () => {
+    const { printer, shareSheet } = await lockDuringPrint();
+
+    expect(printer.jobs).toHaveLength(1);
+    expect(shareSheet.sharedUris).toEqual([]);
+  });
+
+  test('opens the share sheet after unlocking', async () => {
+    const { authenticator, shareSheet } = await lockDuringPrint();
+    authenticator.options.outcome.set('succeeds');
+
+    await pressButton('Unlock');
+
+    expect(shareSheet.sharedUris).toHaveLength(1);
+  });
 });

@@ -20,10 +20,11 @@ interface AppLockState {
   saveLock: (database: Database, isEnabled: boolean) => Promise<void>;
   lockApp: () => void;
   unlockApp: () => Promise<AuthenticationResult>;
+  waitUntilUnlocked: () => Promise<void>;
   handleAppState: (appState: AppStateStatus, isSystemUiOpen: boolean) => void;
 }
 
-export const useAppLockStore = defineStore<AppLockState>((services) => (set, get) => {
+export const useAppLockStore = defineStore<AppLockState>((services) => (set, get, store) => {
   const { authenticator, clock, crashReporter, fileStorage } = services;
 
   function hasGracePeriodExpired(): boolean {
@@ -77,6 +78,17 @@ export const useAppLockStore = defineStore<AppLockState>((services) => (set, get
       // `unavailable` unlocks: a phone without a passcode cannot identify its owner, who would be locked out.
       set(result === 'failure' ? { hasPromptFailed: true } : { status: 'unlocked', isPromptDue: false });
       return result;
+    },
+
+    async waitUntilUnlocked() {
+      if (get().status === 'unlocked') return;
+      await new Promise<void>((resolve) => {
+        const unsubscribe = store.subscribe(({ status }) => {
+          if (status !== 'unlocked') return;
+          unsubscribe();
+          resolve();
+        });
+      });
     },
 
     handleAppState(appState, isSystemUiOpen) {

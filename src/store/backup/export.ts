@@ -10,7 +10,7 @@ import { useNow, useToday } from '../now';
 import { useDatabaseQuery } from '../queries';
 import { useServices } from '../services';
 import { useSettings } from '../settings';
-import { useRunWithSystemUi } from '../system-ui';
+import { useShareFile } from '../sharing';
 import { useShowToast } from '../toast';
 
 const EXPORT_FAILED_MESSAGE = 'The export didn’t finish. Check that your phone has free space, then try again.';
@@ -24,9 +24,9 @@ interface ExportFlow {
 }
 
 export function useExportFlow(onConfirmed: () => void): ExportFlow {
-  const { clock, fileStorage, shareSheet, haptics } = useServices();
+  const { clock, fileStorage, haptics } = useServices();
   const database = useDatabase();
-  const runWithSystemUi = useRunWithSystemUi();
+  const shareFile = useShareFile();
   const showToast = useShowToast();
   const [sharedFile, setSharedFile] = useState<{ name: string; exportedAt: string } | null>(null);
 
@@ -35,7 +35,7 @@ export function useExportFlow(onConfirmed: () => void): ExportFlow {
     const name = getBackupFileName(today);
     const json = await database.read((sql) => createBackupJson(sql, instant));
     const uri = fileStorage.writeExport(name, json);
-    await runWithSystemUi(() => shareSheet.shareFile(uri, 'json'));
+    await shareFile(uri, 'json');
     setSharedFile({ name, exportedAt: instant });
   }, EXPORT_FAILED_MESSAGE);
 
