@@ -30,6 +30,6 @@ export function buildBackup(overrides: Partial<Backup> = {}): Backup {
 }
 
 /** Reads all of the user's data, for comparing two states of a database. */
-export async function readAllData(database: Database): Promise<Backup> {
+export async function readAllData(database: Pick<Database, 'read'>): Promise<Backup> {
   return JSON.parse(await database.read((sql) => createBackupJson(sql, NOW.instant)));
 }

@@ -2,8 +2,8 @@ import { screen } from 'expo-router/testing-library';
 import { deleteAllData, shareExport } from '@dev/testing/backup-actions';
 import { launchApp, type LaunchedApp } from '@dev/testing/launch-app';
 import { buildCareEntry, buildCheckIn, buildFlare, buildWearTimer, TODAY } from '@dev/testing/records';
+import { listStoredCheckIns } from '@dev/testing/stored-entries';
 import { failWrites, openTab, pressButton, pressButtonTwice, typeText } from '@dev/testing/user-actions';
-import { listCheckIns } from '@/data/check-ins/check-in-repository';
 import { getRangeEndingOn, listDays } from '@/data/dates/days';
 
 const NOTE = 'Tender after the long train ride';
@@ -19,7 +19,7 @@ function launchSettings() {
 }
 
 async function countCheckIns(app: LaunchedApp) {
-  return (await app.readDatabase((sql) => listCheckIns(sql, RANGE))).length;
+  return (await listStoredCheckIns(app)).length;
 }
 
 test('acceptance 12: after typing DELETE, History is empty', async () => {

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { createFakePickedFile } from '@dev/stand-ins/fake-file-storage';
 import { chooseBackup, deleteAllData, shareExport } from '@dev/testing/backup-actions';
-import { buildBackup, FOUR_MONTHS_JSON, PDF_BYTES } from '@dev/testing/backups';
+import { buildBackup, FOUR_MONTHS_JSON, PDF_BYTES, readAllData } from '@dev/testing/backups';
 import { createFakeServices } from '@dev/testing/fake-services';
 import { launchApp, renderApp, type LaunchedApp } from '@dev/testing/launch-app';
 import {
@@ -12,11 +12,9 @@ import {
   buildGarment,
   buildReminder,
   buildWearTimer,
-  NOW,
 } from '@dev/testing/records';
 import { buildWeeklyReminders } from '@dev/testing/reminders';
 import { failWrites, openLastOnboardingStep, pressButton, pressButtonTwice } from '@dev/testing/user-actions';
-import { createBackupJson } from '@/data/backup/create-backup';
 
 const RECORDS = {
   symptomEntries: [buildCheckIn({ pain: 0, impact: 7, note: 'pain <3 & "ok" </td> 🌊\n100% a_b' })],
@@ -35,8 +33,8 @@ function launchSettings(records = {}) {
   return launchApp({ url: '/settings', records });
 }
 
-async function readStoredData(app: LaunchedApp) {
-  return JSON.parse(await app.readDatabase((sql) => createBackupJson(sql, NOW.instant)));
+function readStoredData(app: LaunchedApp) {
+  return readAllData({ read: app.readDatabase });
 }
 
 test('export, delete all and restore return every record, with the reminder still disabled', async () => {

@@ -19,7 +19,7 @@ export function DoublePressOverlay(): ReactNode {
   return !useAcceptsPresses() && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
-/** Guards one control just after mounting. Unlike the overlay, it also ignores a screen reader's activation. */
+/** Ignores `onPress` just after mounting, for a control that appears where another was pressed. */
 export function useDoublePressGuard<Arguments extends unknown[]>(
   onPress: (...args: Arguments) => void,
 ): (...args: Arguments) => void {

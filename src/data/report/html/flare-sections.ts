@@ -32,7 +32,7 @@ function renderFlareDates(view: ReportView, flare: Flare): Markup {
 }
 
 /** Calves (both), Ankles (left). A no-break space keeps each side with its area. */
-function listAreas({ areas }: Flare): string {
+function formatFlareAreas({ areas }: Flare): string {
   return areas.map(({ area, side }) => `${AREA_LABELS[area]}\u00A0(${side})`).join(', ');
 }
 
@@ -44,7 +44,7 @@ export function renderFlares(view: ReportView): Markup {
     renderTable(flares, [
       { heading: 'Dates', kind: 'key', renderCell: (flare) => renderFlareDates(view, flare) },
       { heading: 'Intensity', renderCell: (flare) => `${flare.intensity} of ${MAX_LEVEL}` },
-      { heading: 'Areas', kind: 'text', renderCell: (flare) => listAreas(flare) || '–' },
+      { heading: 'Areas', kind: 'text', renderCell: (flare) => formatFlareAreas(flare) || '–' },
       {
         heading: 'Possible triggers',
         kind: 'text',
